@@ -1,0 +1,35 @@
+import { version } from '../../package.json';
+
+export function createFakeDevice({ network }) {
+  const controls = {
+    behavior: { preferredLanguages: ['en'] },
+    clipboardText: '',
+    haptics: [],
+    isKeptAwake: false,
+  };
+
+  const device = {
+    vendor: 'apple',
+    getPreferredLanguages: () => controls.behavior.preferredLanguages,
+    async getAppVersion() {
+      return version;
+    },
+    async isNetworkAvailable() {
+      return network.isAvailable;
+    },
+    setKeepAwake(isEnabled) {
+      controls.isKeptAwake = isEnabled;
+    },
+    triggerHaptic(type) {
+      controls.haptics.push(type);
+    },
+    async getClipboardText() {
+      return controls.clipboardText;
+    },
+    setClipboardText(text) {
+      controls.clipboardText = text;
+    },
+  };
+
+  return { device, controls };
+}

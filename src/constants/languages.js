@@ -1,0 +1,30 @@
+/** The languages that Sotto offers, by BCP-47 code. */
+export const LANGUAGES = {
+  ar: { nativeName: 'العربية', isRightToLeft: true },
+  'zh-Hans': { nativeName: '简体中文' },
+  'zh-Hant': { nativeName: '繁體中文' },
+  nl: { nativeName: 'Nederlands' },
+  en: { nativeName: 'English' },
+  fr: { nativeName: 'Français' },
+  de: { nativeName: 'Deutsch' },
+  hi: { nativeName: 'हिन्दी' },
+  id: { nativeName: 'Bahasa Indonesia' },
+  it: { nativeName: 'Italiano' },
+  ja: { nativeName: '日本語' },
+  ko: { nativeName: '한국어' },
+  pl: { nativeName: 'Polski' },
+  pt: { nativeName: 'Português' },
+  ru: { nativeName: 'Русский' },
+  es: { nativeName: 'Español' },
+  th: { nativeName: 'ไทย' },
+  tr: { nativeName: 'Türkçe' },
+  uk: { nativeName: 'Українська' },
+  vi: { nativeName: 'Tiếng Việt' },
+};
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES);
+
+/** The `sourceLang` value that makes Translate detect the language. */
+export const DETECT_LANGUAGE = 'detect';
+
+export const UI_LANGUAGE_CODES = ['en', 'es', 'nl'];
