@@ -1,0 +1,123 @@
+/** A traveler and a clerk, who speak in turn. Lines align across the languages. */
+export const DIALOGUE_SCRIPT = {
+  en: [
+    'Where can I buy a ticket to Lyon?',
+    'At the machine next to the entrance.',
+    'When does the next train leave?',
+    'It leaves in twenty minutes from platform four.',
+  ],
+  fr: [
+    'Où puis-je acheter un billet pour Lyon ?',
+    'Au distributeur à côté de l’entrée.',
+    'Quand part le prochain train ?',
+    'Il part dans vingt minutes de la voie quatre.',
+  ],
+  es: [
+    '¿Dónde puedo comprar un billete a Lyon?',
+    'En la máquina junto a la entrada.',
+    '¿Cuándo sale el próximo tren?',
+    'Sale en veinte minutos del andén cuatro.',
+  ],
+  nl: [
+    'Waar kan ik een kaartje naar Lyon kopen?',
+    'Bij de automaat naast de ingang.',
+    'Wanneer vertrekt de volgende trein?',
+    'Die vertrekt over twintig minuten van spoor vier.',
+  ],
+  de: [
+    'Wo kann ich eine Fahrkarte nach Lyon kaufen?',
+    'Am Automaten neben dem Eingang.',
+    'Wann fährt der nächste Zug?',
+    'Er fährt in zwanzig Minuten von Gleis vier.',
+  ],
+  it: [
+    'Dove posso comprare un biglietto per Lione?',
+    'Alla biglietteria automatica accanto all’ingresso.',
+    'Quando parte il prossimo treno?',
+    'Parte tra venti minuti dal binario quattro.',
+  ],
+  pt: [
+    'Onde posso comprar uma passagem para Lyon?',
+    'Na máquina ao lado da entrada.',
+    'Quando sai o próximo trem?',
+    'Sai em vinte minutos da plataforma quatro.',
+  ],
+  pl: [
+    'Gdzie mogę kupić bilet do Lyonu?',
+    'W automacie obok wejścia.',
+    'Kiedy odjeżdża następny pociąg?',
+    'Odjeżdża za dwadzieścia minut z peronu czwartego.',
+  ],
+  ru: [
+    'Где можно купить билет до Лиона?',
+    'В автомате рядом со входом.',
+    'Когда отправляется следующий поезд?',
+    'Он отправляется через двадцать минут с четвёртой платформы.',
+  ],
+  uk: [
+    'Де можна купити квиток до Ліона?',
+    'В автоматі біля входу.',
+    'Коли відправляється наступний потяг?',
+    'Він відправляється за двадцять хвилин з четвертої платформи.',
+  ],
+  tr: [
+    'Lyon’a nereden bilet alabilirim?',
+    'Girişin yanındaki makineden.',
+    'Bir sonraki tren ne zaman kalkıyor?',
+    'Yirmi dakika sonra dördüncü perondan kalkıyor.',
+  ],
+  id: [
+    'Di mana saya bisa membeli tiket ke Lyon?',
+    'Di mesin di sebelah pintu masuk.',
+    'Kapan kereta berikutnya berangkat?',
+    'Berangkat dua puluh menit lagi dari peron empat.',
+  ],
+  vi: [
+    'Tôi có thể mua vé đi Lyon ở đâu?',
+    'Ở máy bán vé cạnh lối vào.',
+    'Khi nào chuyến tàu tiếp theo khởi hành?',
+    'Tàu khởi hành sau hai mươi phút ở sân ga số bốn.',
+  ],
+  ar: [
+    'أين يمكنني شراء تذكرة إلى ليون؟',
+    'من الآلة بجانب المدخل.',
+    'متى يغادر القطار التالي؟',
+    'يغادر بعد عشرين دقيقة من الرصيف الرابع.',
+  ],
+  hi: [
+    'मैं ल्यों का टिकट कहाँ से खरीद सकता हूँ?',
+    'प्रवेश द्वार के पास वाली मशीन से।',
+    'अगली ट्रेन कब जाएगी?',
+    'वह बीस मिनट में प्लेटफ़ॉर्म चार से जाएगी।',
+  ],
+  th: [
+    'ฉันจะซื้อตั๋วไปลียงได้ที่ไหน',
+    'ที่เครื่องขายตั๋วข้างทางเข้า',
+    'รถไฟขบวนถัดไปออกเมื่อไร',
+    'ออกในอีกยี่สิบนาทีที่ชานชาลาสี่',
+  ],
+  ja: [
+    'リヨン行きの切符はどこで買えますか？',
+    '入口の横の券売機で買えます。',
+    '次の電車はいつ出ますか？',
+    '二十分後に四番線から出ます。',
+  ],
+  ko: [
+    '리옹행 표는 어디에서 살 수 있나요?',
+    '입구 옆 발매기에서 살 수 있어요.',
+    '다음 기차는 언제 출발하나요?',
+    '이십 분 뒤에 사 번 승강장에서 출발해요.',
+  ],
+  'zh-Hans': [
+    '在哪里可以买到去里昂的车票？',
+    '在入口旁边的售票机。',
+    '下一班火车什么时候开？',
+    '二十分钟后从四号站台出发。',
+  ],
+  'zh-Hant': [
+    '在哪裡可以買到去里昂的車票？',
+    '在入口旁邊的售票機。',
+    '下一班火車什麼時候開？',
+    '二十分鐘後從四號月台出發。',
+  ],
+};
