@@ -1,0 +1,38 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import { getLocales } from 'react-native-localize';
+import { normalizeErrors } from './normalizeErrors';
+
+const HAPTIC_METHOD_BY_TYPE = {
+  light: 'impactLight',
+  warning: 'notificationWarning',
+};
+
+async function getClipboardText() {
+  const text = await Clipboard.getString();
+  // On Android the library returns "null" for a clip without text, such as an image.
+  return Platform.OS === 'android' && text === 'null' ? '' : text;
+}
+
+function getPreferredLanguages() {
+  // The library lists a language once per region, such as en-US and en-GB.
+  return [...new Set(getLocales().map(locale => locale.languageCode))];
+}
+
+export function createDevice(nativeModule) {
+  const methods = normalizeErrors({
+    getAppVersion: () => nativeModule.getAppVersion(),
+    isNetworkAvailable: () => nativeModule.isNetworkAvailable(),
+    getClipboardText,
+  });
+
+  return {
+    ...methods,
+    vendor: Platform.OS === 'ios' ? 'apple' : 'google',
+    getPreferredLanguages,
+    setKeepAwake: isEnabled => nativeModule.setKeepAwake(isEnabled),
+    triggerHaptic: type => trigger(HAPTIC_METHOD_BY_TYPE[type]),
+    setClipboardText: text => Clipboard.setString(text),
+  };
+}
