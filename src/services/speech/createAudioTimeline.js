@@ -1,0 +1,116 @@
+/** The audio that one level covers. Frame indices are the clock of segmentation. */
+export const FRAME_MS = 100;
+
+const HISTORY_FRAME_COUNT = 900;
+const CALIBRATION_FRAME_COUNT = 200;
+const NOISE_PERCENTILE = 0.05;
+const PEAK_PERCENTILE = 0.99;
+/** A muted or starting microphone reports this, which is not the room's noise. */
+const DIGITAL_SILENCE_DECIBELS = -95;
+/** Levels within this range are steady noise. */
+const STEADY_RANGE_DECIBELS = 6;
+/** Levels within this range hold no contrast between speech and pauses. */
+const MIN_CONTRAST_DECIBELS = 12;
+const MAX_VOICE_MARGIN_DECIBELS = 10;
+const MAX_BRIDGED_GAP_MS = 250;
+
+function calculateVoiceThreshold(levels) {
+  const sortedLevels = levels
+    .filter(decibels => decibels > DIGITAL_SILENCE_DECIBELS)
+    .sort((first, second) => first - second);
+  if (sortedLevels.length === 0) {
+    return DIGITAL_SILENCE_DECIBELS;
+  }
+  const getPercentile = share =>
+    sortedLevels[Math.floor(share * sortedLevels.length)];
+  const noiseFloor = getPercentile(NOISE_PERCENTILE);
+  const peak = getPercentile(PEAK_PERCENTILE);
+  const range = peak - noiseFloor;
+  if (range < STEADY_RANGE_DECIBELS) {
+    return noiseFloor + STEADY_RANGE_DECIBELS;
+  }
+  if (range < MIN_CONTRAST_DECIBELS) {
+    return peak - MIN_CONTRAST_DECIBELS;
+  }
+  return noiseFloor + Math.min(range / 3, MAX_VOICE_MARGIN_DECIBELS);
+}
+
+/**
+ * Keeps the recent audio levels. Queries classify past frames with the current
+ * threshold, so speech that precedes the first pause is measured correctly.
+ */
+export function createAudioTimeline() {
+  const levels = [];
+  let frameCount = 0;
+  let threshold = DIGITAL_SILENCE_DECIBELS;
+
+  function addLevel(decibels) {
+    frameCount += 1;
+    levels.push(decibels);
+    if (levels.length > HISTORY_FRAME_COUNT) {
+      levels.shift();
+    }
+    threshold = calculateVoiceThreshold(levels.slice(-CALIBRATION_FRAME_COUNT));
+  }
+
+  /** Returns false for a `frameIndex` outside the history. */
+  function isVoiced(frameIndex) {
+    return levels[frameIndex - frameCount + levels.length] > threshold;
+  }
+
+  /** Returns the duration of the whole silence that holds `frameIndex`, or 0. */
+  function getSilenceMs(frameIndex) {
+    if (isVoiced(frameIndex)) {
+      return 0;
+    }
+    let startIndex = frameIndex;
+    let endIndex = frameIndex;
+    while (
+      startIndex > frameCount - levels.length &&
+      !isVoiced(startIndex - 1)
+    ) {
+      startIndex -= 1;
+    }
+    while (endIndex < frameCount && !isVoiced(endIndex)) {
+      endIndex += 1;
+    }
+    return (endIndex - startIndex) * FRAME_MS;
+  }
+
+  /** Returns the longest silence that overlaps `[startIndex, endIndex)`. */
+  function getLongestSilenceMs(startIndex, endIndex) {
+    let longestMs = 0;
+    for (let index = startIndex; index < endIndex; index += 1) {
+      if (index === startIndex || isVoiced(index - 1)) {
+        longestMs = Math.max(longestMs, getSilenceMs(index));
+      }
+    }
+    return longestMs;
+  }
+
+  /** Returns the voiced time in `[startIndex, endIndex)`, with short gaps bridged. */
+  function getVoicedMs(startIndex, endIndex) {
+    let voicedMs = 0;
+    let gapMs = isVoiced(startIndex - 1) ? 0 : Infinity;
+    for (let index = startIndex; index < endIndex; index += 1) {
+      if (isVoiced(index)) {
+        voicedMs += FRAME_MS + (gapMs < MAX_BRIDGED_GAP_MS ? gapMs : 0);
+        gapMs = 0;
+      } else {
+        gapMs += FRAME_MS;
+      }
+    }
+    return voicedMs;
+  }
+
+  return {
+    addLevel,
+    isVoiced,
+    getLongestSilenceMs,
+    getVoicedMs,
+    getFrameCount: () => frameCount,
+    getThreshold: () => threshold,
+    getElapsedMs: frameIndex => (frameCount - frameIndex) * FRAME_MS,
+    getTrailingSilenceMs: () => getSilenceMs(frameCount - 1),
+  };
+}
