@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { normalizeErrors } from './normalizeErrors';
@@ -24,6 +24,7 @@ export function createDevice(nativeModule) {
   const methods = normalizeErrors({
     getAppVersion: () => nativeModule.getAppVersion(),
     isNetworkAvailable: () => nativeModule.isNetworkAvailable(),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     getClipboardText,
   });
 
