@@ -2,6 +2,7 @@ import { getSampleLines } from './talks';
 
 const LEAD_IN_MS = 700;
 const LINE_GAP_MS = 1300;
+const NOISE_DURATION_MS = 30000;
 const CHARACTER_DURATION_MS = 75;
 const SYLLABLE_DURATION_MS = 180;
 const SYLLABIC_LANGUAGES = ['ja', 'ko', 'zh-Hans', 'zh-Hant'];
@@ -62,6 +63,11 @@ export function createSamplePlayer({ recognizer, routeMonitor }) {
     }
   }
 
+  function playNoise() {
+    clearTimeout(timerId);
+    recognizer.simulateSpeech('', NOISE_DURATION_MS);
+  }
+
   recognizer.behavior.onStart = () => scheduleAutoplay(LEAD_IN_MS);
 
   // A session releases the route when it stops, so the next one starts at line 0.
@@ -71,5 +77,5 @@ export function createSamplePlayer({ recognizer, routeMonitor }) {
     }
   });
 
-  return { behavior, speakNextLine };
+  return { behavior, speakNextLine, playNoise };
 }

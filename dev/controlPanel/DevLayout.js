@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import frame from './frame.json';
+import { PANEL_COLORS } from './panelColors';
+
+/** Puts `panel` beside `app` on a wide window, and below it on a narrow one. */
+export function DevLayout({ app, panel }) {
+  const isWide = useWindowDimensions().width >= frame.wideWindowMinWidth;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <View style={[styles.root, isWide && styles.wideRoot]}>
+      <View style={isWide ? styles.phone : styles.narrowApp}>{app}</View>
+      {!isWide && (
+        <Pressable
+          role="button"
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <Text style={styles.toggleText}>
+            {isExpanded ? 'Hide dev controls' : 'Show dev controls'}
+          </Text>
+        </Pressable>
+      )}
+      {(isWide || isExpanded) && (
+        <View style={isWide ? styles.widePanel : styles.narrowPanel}>
+          {panel}
+        </View>
+      )}
+      {!isWide && <View style={styles.homeBarSpacer} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: PANEL_COLORS.background },
+  wideRoot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: frame.gap,
+    paddingVertical: frame.gap,
+  },
+  phone: {
+    width: frame.phoneWidth,
+    height: '100%',
+    maxHeight: frame.phoneMaxHeight,
+    borderRadius: frame.phoneRadius,
+    overflow: 'hidden',
+  },
+  widePanel: {
+    width: frame.panelWidth,
+    height: '100%',
+    maxHeight: frame.phoneMaxHeight,
+  },
+  narrowApp: { flex: 1, overflow: 'hidden' },
+  narrowPanel: { height: '30%' },
+  toggle: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  toggleText: { color: PANEL_COLORS.secondaryText, fontSize: 12 },
+  homeBarSpacer: { height: initialWindowMetrics?.insets.bottom },
+});
