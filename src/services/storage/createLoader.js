@@ -9,6 +9,8 @@ export const READY_LOAD_STATE = { loadStatus: 'ready', loadErrorCode: null };
  * the loaded state, which includes a `loadErrorCode` when only a part was readable.
  */
 export function createLoader({ database, getState, setState, readState }) {
+  let pendingLoad = null;
+
   async function applyStoredState() {
     await database.checkFormat();
     setState({ ...READY_LOAD_STATE, ...(await readState()) });
@@ -26,13 +28,19 @@ export function createLoader({ database, getState, setState, readState }) {
     }
   }
 
+  async function runLoad() {
+    await database
+      .runTask(() => (isComplete() ? undefined : applyStoredState()))
+      .catch(reportFailure);
+    pendingLoad = null;
+  }
+
   return {
     /** Loads unless everything is loaded already. Never rejects. */
     async loadState() {
       if (!isComplete()) {
-        await database
-          .runTask(() => (isComplete() ? undefined : applyStoredState()))
-          .catch(reportFailure);
+        pendingLoad = pendingLoad ?? runLoad();
+        await pendingLoad;
       }
     },
 
