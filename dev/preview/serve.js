@@ -2,7 +2,6 @@ const fs = require('node:fs');
 const path = require('node:path');
 const Metro = require('metro');
 const { fetchBundle } = require('./fetchBundle');
-const previewConfig = require('./metro.config');
 const {
   FONT_DIRECTORY,
   getFontFileNames,
@@ -66,6 +65,9 @@ function handlePageRequest(request, response, next) {
 
 async function servePreview() {
   const port = parsePort(process.env.PORT || DEFAULT_PORT);
+  const previewConfig = await Metro.loadConfig({
+    config: require.resolve('./metro.config'),
+  });
   const config = Metro.mergeConfig(previewConfig, {
     reporter: createReporter(),
     server: { port },
