@@ -38,6 +38,7 @@ function buildBundle({ entryFile, platform, outputDirectory }) {
     '--dev=false',
     '--minify=true',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   runCommand(

@@ -32,7 +32,9 @@ export function createDevice(nativeModule) {
     ...methods,
     vendor: Platform.OS === 'ios' ? 'apple' : 'google',
     getPreferredLanguages,
-    setKeepAwake: isEnabled => nativeModule.setKeepAwake(isEnabled),
+    setKeepAwake(isEnabled) {
+      nativeModule.setKeepAwake(isEnabled);
+    },
     triggerHaptic: type => trigger(HAPTIC_METHOD_BY_TYPE[type]),
     setClipboardText: text => Clipboard.setString(text),
   };

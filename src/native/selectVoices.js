@@ -1,4 +1,3 @@
-import { LANGUAGES } from '../constants/languages';
 import { parseLanguageTag } from './parseLanguageTag';
 
 const USUAL_REGION_BY_LANGUAGE = {
@@ -29,34 +28,31 @@ function isCantonese({ language, region }) {
   return language === 'zh-Hant' && region === 'HK';
 }
 
-// An Android voice has no name but its identifier, such as `en-us-x-tpf-local`.
-function getReadableName({ id, name, language }, index) {
-  return name === id ? `${LANGUAGES[language].nativeName} ${index + 1}` : name;
+// iOS reuses a name across regions. The Android module builds unique names itself.
+function getDistinctName(voice, voices) {
+  const isAmbiguous = voices.some(
+    other => other.name === voice.name && other.region !== voice.region,
+  );
+  return isAmbiguous && voice.region
+    ? `${voice.name} (${voice.region})`
+    : voice.name;
 }
 
-/**
- * Returns the `nativeVoices` that speak `language`, its usual region first. Other
- * regions are named, because iOS reuses a voice's name across regions.
- */
+/** Returns the `nativeVoices` that speak `language`, its usual region first. */
 export function selectVoices(nativeVoices, language) {
   const voices = nativeVoices
     .map(voice => ({ ...voice, ...parseLanguageTag(voice.language) }))
-    .filter(voice => voice.language === language && !isCantonese(voice))
-    // Android returns an unordered set, and the numbers in names must be stable.
-    .sort((first, second) => (first.id < second.id ? -1 : 1));
+    .filter(voice => voice.language === language && !isCantonese(voice));
   const hasUsualRegion = ({ region }) =>
-    region === null || region === USUAL_REGION_BY_LANGUAGE[language];
+    region === USUAL_REGION_BY_LANGUAGE[language];
 
   return [
     ...voices.filter(hasUsualRegion),
     ...voices.filter(voice => !hasUsualRegion(voice)),
-  ].map((voice, index) => {
-    const name = getReadableName(voice, index);
-    return {
-      id: voice.id,
-      name: hasUsualRegion(voice) ? name : `${name} (${voice.region})`,
-      language,
-      quality: voice.quality,
-    };
-  });
+  ].map(voice => ({
+    id: voice.id,
+    name: getDistinctName(voice, voices),
+    language,
+    quality: voice.quality,
+  }));
 }
