@@ -1,3 +1,5 @@
+import { calculatePercentile } from './calculatePercentile';
+
 /** The audio that one level covers. Frame indices are the clock of segmentation. */
 export const FRAME_MS = 100;
 
@@ -15,16 +17,12 @@ const MAX_VOICE_MARGIN_DECIBELS = 10;
 const MAX_BRIDGED_GAP_MS = 250;
 
 function calculateVoiceThreshold(levels) {
-  const sortedLevels = levels
-    .filter(decibels => decibels > DIGITAL_SILENCE_DECIBELS)
-    .sort((first, second) => first - second);
-  if (sortedLevels.length === 0) {
+  const roomLevels = levels.filter(level => level > DIGITAL_SILENCE_DECIBELS);
+  if (roomLevels.length === 0) {
     return DIGITAL_SILENCE_DECIBELS;
   }
-  const getPercentile = share =>
-    sortedLevels[Math.floor(share * sortedLevels.length)];
-  const noiseFloor = getPercentile(NOISE_PERCENTILE);
-  const peak = getPercentile(PEAK_PERCENTILE);
+  const noiseFloor = calculatePercentile(roomLevels, NOISE_PERCENTILE);
+  const peak = calculatePercentile(roomLevels, PEAK_PERCENTILE);
   const range = peak - noiseFloor;
   if (range < STEADY_RANGE_DECIBELS) {
     return noiseFloor + STEADY_RANGE_DECIBELS;
@@ -58,34 +56,28 @@ export function createAudioTimeline() {
     return levels[frameIndex - frameCount + levels.length] > threshold;
   }
 
-  /** Returns the duration of the whole silence that holds `frameIndex`, or 0. */
-  function getSilenceMs(frameIndex) {
-    if (isVoiced(frameIndex)) {
-      return 0;
-    }
-    let startIndex = frameIndex;
-    let endIndex = frameIndex;
-    while (
-      startIndex > frameCount - levels.length &&
-      !isVoiced(startIndex - 1)
-    ) {
+  /** Returns the first frame of the silence that ends at `endIndex`. */
+  function findSilenceStart(endIndex) {
+    const firstIndex = frameCount - levels.length;
+    let startIndex = endIndex;
+    while (startIndex > firstIndex && !isVoiced(startIndex - 1)) {
       startIndex -= 1;
     }
-    while (endIndex < frameCount && !isVoiced(endIndex)) {
-      endIndex += 1;
-    }
-    return (endIndex - startIndex) * FRAME_MS;
+    return startIndex;
   }
 
-  /** Returns the longest silence that overlaps `[startIndex, endIndex)`. */
-  function getLongestSilenceMs(startIndex, endIndex) {
-    let longestMs = 0;
-    for (let index = startIndex; index < endIndex; index += 1) {
-      if (index === startIndex || isVoiced(index - 1)) {
-        longestMs = Math.max(longestMs, getSilenceMs(index));
+  /** Returns `{startIndex, frameCount}` for each silence that reaches past `fromIndex`. */
+  function listPauses(fromIndex) {
+    const pauses = [];
+    let endIndex = frameCount;
+    while (endIndex > fromIndex) {
+      const startIndex = findSilenceStart(endIndex);
+      if (startIndex < endIndex) {
+        pauses.unshift({ startIndex, frameCount: endIndex - startIndex });
       }
+      endIndex = startIndex - 1;
     }
-    return longestMs;
+    return pauses;
   }
 
   /** Returns the voiced time in `[startIndex, endIndex)`, with short gaps bridged. */
@@ -106,11 +98,12 @@ export function createAudioTimeline() {
   return {
     addLevel,
     isVoiced,
-    getLongestSilenceMs,
+    listPauses,
     getVoicedMs,
     getFrameCount: () => frameCount,
     getThreshold: () => threshold,
     getElapsedMs: frameIndex => (frameCount - frameIndex) * FRAME_MS,
-    getTrailingSilenceMs: () => getSilenceMs(frameCount - 1),
+    getTrailingSilenceMs: () =>
+      (frameCount - findSilenceStart(frameCount)) * FRAME_MS,
   };
 }

@@ -1,37 +1,42 @@
 import { FRAME_MS } from './createAudioTimeline';
-import { createLagEstimator } from './createLagEstimator';
+import { createRecognizerProfile } from './createRecognizerProfile';
 import { createTranscript } from './createTranscript';
 import { estimateMaxSpeechMs } from './estimateMaxSpeechMs';
 import { tokenizeText } from './tokenizeText';
 
 /** A recognizer may drop its text once it has not changed for this long. */
 const UTTERANCE_GAP_MS = 1000;
+/** The lag is uncertain, so a pause is located by a frame up to this far inside it. */
+const PAUSE_MARGIN_FRAME_COUNT = 2;
 
 /**
  * Holds the words that have not been emitted, and locates them in the audio of
- * `timeline`. Each token has the `arrivalIndex` of the frame at which it came.
+ * `timeline`. A token's `arrivalIndex` is the frame at which it first came, and
+ * its `changeIndex` the frame at which it last changed.
  */
 export function createPendingSpeech(timeline) {
   const transcript = createTranscript();
-  const lagEstimator = createLagEstimator(timeline);
+  const profile = createRecognizerProfile(timeline);
   let text = '';
   let tokens = [];
   let lastChangeIndex = 0;
   /** The frame at which the audio of the emitted text ends. */
   let emittedEndIndex = 0;
 
-  // A rewritten word keeps its time, but the last word may still have been growing.
   function updateTokens(oldTokens) {
+    const frameCount = timeline.getFrameCount();
     text = transcript.getPendingText();
     tokens = tokenizeText(text);
     tokens.forEach((token, index) => {
       const oldToken = oldTokens[index];
-      const isKnown =
-        index < oldTokens.length - 1 || oldToken?.key === token.key;
-      token.arrivalIndex = isKnown
-        ? oldToken.arrivalIndex
-        : timeline.getFrameCount();
+      token.arrivalIndex = oldToken?.arrivalIndex ?? frameCount;
+      token.changeIndex =
+        oldToken?.key === token.key ? oldToken.changeIndex : frameCount;
     });
+  }
+
+  function getUnchangedMs() {
+    return timeline.getElapsedMs(lastChangeIndex);
   }
 
   function applyHypothesis(hypothesis) {
@@ -39,32 +44,26 @@ export function createPendingSpeech(timeline) {
     const isAfterPause = getUnchangedMs() >= UTTERANCE_GAP_MS;
     transcript.applyHypothesis({ ...hypothesis, isAfterPause });
     updateTokens(oldTokens);
-    const hasNewWords =
-      tokens.length > oldTokens.length ||
-      tokens.at(-1)?.key !== oldTokens.at(-1)?.key;
-    if (hasNewWords) {
-      lastChangeIndex = timeline.getFrameCount();
-      lagEstimator.recordTextArrival();
+    const replacedToken = oldTokens.find(
+      (token, index) => token.key !== tokens[index]?.key,
+    );
+    const hasGrown = tokens.length > oldTokens.length;
+    if (hasGrown) {
+      profile.recordWordArrival();
     }
-  }
-
-  function getUnchangedMs() {
-    return timeline.getElapsedMs(lastChangeIndex);
+    if (hasGrown || replacedToken) {
+      lastChangeIndex = timeline.getFrameCount();
+      profile.recordRewrite(
+        replacedToken ? timeline.getElapsedMs(replacedToken.changeIndex) : 0,
+      );
+    }
   }
 
   /** Returns the frame after token `index`; past the last token, after the recognized audio. */
   function getAudioEndIndex(index) {
     const arrivalIndex =
       tokens[index]?.arrivalIndex ?? timeline.getFrameCount();
-    return arrivalIndex - lagEstimator.getLagFrameCount();
-  }
-
-  /** Returns the longest silence between token `index` and the next one. */
-  function getPauseMs(index) {
-    return timeline.getLongestSilenceMs(
-      getAudioEndIndex(index) - 1,
-      getAudioEndIndex(index + 1) - 1,
-    );
+    return arrivalIndex - profile.getLagFrameCount();
   }
 
   // Sound from long before the first words is noise.
@@ -78,43 +77,77 @@ export function createPendingSpeech(timeline) {
     return Math.max(emittedEndIndex, getAudioEndIndex(0) - maxFrameCount);
   }
 
-  /** Returns the voiced time up to and including token `index`. */
-  function getSpeechMs(index) {
-    return timeline.getVoicedMs(getAudioStartIndex(), getAudioEndIndex(index));
+  /** Returns, for each token, the longest pause between it and the next. */
+  function listPauseDurationsMs() {
+    const durationsMs = tokens.map(() => 0);
+    for (const { startIndex, frameCount } of timeline.listPauses(
+      getAudioEndIndex(0),
+    )) {
+      const innerIndex =
+        startIndex + Math.min(frameCount / 2, PAUSE_MARGIN_FRAME_COUNT);
+      const tokenIndex = tokens.findLastIndex(
+        (_, index) => getAudioEndIndex(index) <= innerIndex,
+      );
+      const isRecognized = getAudioEndIndex(tokens.length) >= innerIndex;
+      if (tokenIndex >= 0 && isRecognized) {
+        durationsMs[tokenIndex] = Math.max(
+          durationsMs[tokenIndex],
+          frameCount * FRAME_MS,
+        );
+      }
+    }
+    return durationsMs;
+  }
+
+  /** Returns how long the speaker has been silent. New words reveal speech too quiet for the levels. */
+  function getSilenceMs() {
+    return Math.min(
+      timeline.getTrailingSilenceMs(),
+      getUnchangedMs() + profile.getLagFrameCount() * FRAME_MS,
+    );
   }
 
   /** Removes the first `tokenCount` tokens, and returns `{text, voicedMs}`. */
   function takePhrase(tokenCount) {
-    const lastIndex = tokenCount - 1;
-    let endIndex = getAudioEndIndex(lastIndex);
-    if (tokenCount === tokens.length) {
-      // The lag is an estimate, so the last word may extend to the next silence.
-      const limitIndex = tokens[lastIndex].arrivalIndex;
-      while (endIndex < limitIndex && timeline.isVoiced(endIndex)) {
-        endIndex += 1;
-      }
-    }
+    const lastToken = tokens[tokenCount - 1];
+    // The lag is an estimate, so the last phrase takes all audio up to its arrival.
+    const endIndex =
+      tokenCount === tokens.length
+        ? lastToken.changeIndex
+        : getAudioEndIndex(tokenCount - 1);
     const voicedMs = Math.min(
       timeline.getVoicedMs(getAudioStartIndex(), endIndex),
       estimateMaxSpeechMs(tokens.slice(0, tokenCount)),
     );
-    const phraseText = transcript.takeText(tokens[lastIndex].end);
+    const phraseText = transcript.takeText(lastToken.end);
     emittedEndIndex = Math.max(emittedEndIndex, endIndex);
     updateTokens(tokens.slice(tokenCount));
     return { text: phraseText, voicedMs };
   }
 
+  /** Returns whether the recognizer has finalized token `index`. */
+  function isSettled(index) {
+    return tokens[index].end <= transcript.getSettledLength();
+  }
+
   return {
     applyHypothesis,
     takePhrase,
-    getPauseMs,
-    getSpeechMs,
+    listPauseDurationsMs,
     getUnchangedMs,
+    isSettled,
     getText: () => text,
     getTokens: () => tokens,
+    getSilenceMs,
     /** Returns the time since the first pending word arrived. */
     getAgeMs: () => timeline.getElapsedMs(tokens[0].arrivalIndex),
-    /** Returns whether the recognizer has finalized token `index`. */
-    isSettled: index => tokens[index].end <= transcript.getSettledLength(),
+    /** Returns the voiced time up to and including token `index`. */
+    getSpeechMs: index =>
+      timeline.getVoicedMs(getAudioStartIndex(), getAudioEndIndex(index)),
+    /** Returns whether token `index` is unlikely to be rewritten. */
+    isStable: index =>
+      isSettled(index) ||
+      timeline.getElapsedMs(tokens[index].changeIndex) >
+        profile.getRewriteAgeMs(),
   };
 }

@@ -1,81 +1,92 @@
-import { classifyPunctuation } from './classifyPunctuation';
+import { listBoundaries } from './listBoundaries';
 
-const T = globalThis.TUNE ?? {};
 const PAUSE_MS = 250;
-const LONG_PAUSE_MS = T.long ?? 1000;
-const MIN_SENTENCE_MS = T.sent ?? 1000;
-const MIN_CLAUSE_MS = T.clause ?? 2000;
-const OVERDUE_AGE_MS = T.over ?? 4000;
-const FORCED_AGE_MS = T.force ?? 6500;
-const VERB_FINAL_FORCED_AGE_MS = FORCED_AGE_MS + 2000;
-const VERB_FINAL_LANGUAGES = ['de', 'hi', 'ja', 'ko', 'nl', 'tr'];
-const IDLE_TEXT_MS = T.idle ?? 2000;
-const VOLATILE_TOKEN_COUNT = 2;
+const SHORT_PAUSE_MS = 200;
+/** Silence that ends a phrase of any length. */
+const LONG_PAUSE_MS = 1200;
+/** A final that adds no word for this long marks a pause that noise may hide. */
+const ENDPOINT_MS = 1000;
+/** Text that stays unchanged this long is emitted whatever the levels show. */
+const IDLE_TEXT_MS = 3000;
 
-/** Emits `speech` in phrases, each as soon as it ends at a natural boundary. */
+/** These put the verb or the negation last, so a forced cut loses more meaning. */
+const VERB_FINAL_LANGUAGES = ['de', 'hi', 'ja', 'ko', 'nl', 'tr'];
+const VERB_FINAL_DELAY_MS = 1500;
+
+const isSentenceEnd = boundary => boundary.punctuation === 'sentence';
+const isNatural = boundary =>
+  boundary.punctuation !== null || boundary.pauseMs >= PAUSE_MS;
+const isShortPause = boundary => boundary.pauseMs >= SHORT_PAUSE_MS;
+const isBeforeClause = boundary => boundary.isBeforeClause;
+const isWordEnd = boundary => boundary.isWordEnd;
+const isBetweenTokens = boundary => boundary.hasNextToken;
+
+/**
+ * The first rule that applies cuts at its last matching boundary. A rule applies
+ * once the oldest pending word has waited `minAgeMs`, if the phrase would hold
+ * `minSpeechMs` of speech. So the longer the wait, the weaker the accepted boundary.
+ */
+function createCutRules(language) {
+  const delayMs = VERB_FINAL_LANGUAGES.includes(language)
+    ? VERB_FINAL_DELAY_MS
+    : 0;
+  return [
+    { isMatch: isSentenceEnd, minAgeMs: 0, minSpeechMs: 1200 },
+    { isMatch: isNatural, minAgeMs: 0, minSpeechMs: 1400 },
+    { isMatch: isNatural, minAgeMs: 4000, minSpeechMs: 800 },
+    { isMatch: isShortPause, minAgeMs: 4000, minSpeechMs: 2000 },
+    { isMatch: isBeforeClause, minAgeMs: 4500, minSpeechMs: 2000 },
+    { isMatch: isWordEnd, minAgeMs: 6000 + delayMs, minSpeechMs: 0 },
+    { isMatch: isBetweenTokens, minAgeMs: 7000 + delayMs, minSpeechMs: 0 },
+  ];
+}
+
+/** Returns the function that passes the token count of each complete phrase to `emitPhrase`. */
 export function createPhraseSegmenter({
   speech,
   timeline,
   language,
   emitPhrase,
 }) {
-  const forcedAgeMs = VERB_FINAL_LANGUAGES.includes(language)
-    ? VERB_FINAL_FORCED_AGE_MS
-    : FORCED_AGE_MS;
+  const cutRules = createCutRules(language);
 
-  function describeBoundary(token, index, tokens) {
-    const isLast = index === tokens.length - 1;
-    const separator = speech
-      .getText()
-      .slice(token.end, tokens[index + 1]?.start);
-    // Recognizers put a provisional period on the last word of a partial.
-    const isConfirmed = !isLast || speech.isSettled(index);
-    return {
-      index,
-      punctuation: isConfirmed
-        ? classifyPunctuation(token.key, separator, language)
-        : null,
-      pauseMs: speech.getPauseMs(index),
-    };
-  }
-
-  function isNatural({ punctuation, pauseMs }) {
-    return punctuation !== null || pauseMs >= PAUSE_MS;
-  }
-
-  function isPhraseEnd(boundary) {
-    const { index, punctuation, pauseMs } = boundary;
-    const minSpeechMs =
-      punctuation === 'sentence' ? MIN_SENTENCE_MS : MIN_CLAUSE_MS;
+  // A final during speech is the recognizer's length limit, and ends no phrase.
+  function hasSpeechEnded(lastBoundary) {
+    const isEndpoint =
+      isSentenceEnd(lastBoundary) ||
+      !timeline.isVoiced(timeline.getFrameCount() - 1) ||
+      speech.getUnchangedMs() >= ENDPOINT_MS;
     return (
-      pauseMs >= LONG_PAUSE_MS ||
-      (isNatural(boundary) && speech.getSpeechMs(index) >= minSpeechMs)
+      (speech.isSettled(lastBoundary.index) && isEndpoint) ||
+      speech.getSilenceMs() >= LONG_PAUSE_MS ||
+      speech.getUnchangedMs() >= IDLE_TEXT_MS
     );
   }
 
-  function findBoundary() {
-    const boundaries = speech.getTokens().map(describeBoundary);
-    const last = boundaries.at(-1);
-    const hasEnded =
-      speech.isSettled(last.index) &&
-      (last.punctuation === 'sentence' ||
-        timeline.getTrailingSilenceMs() >= PAUSE_MS ||
-        timeline.getFrameCount() === 0);
-    if (hasEnded || speech.getUnchangedMs() >= IDLE_TEXT_MS) {
-      return last;
+  function findCut() {
+    const boundaries = listBoundaries(speech, language);
+    const lastBoundary = boundaries.at(-1);
+    if (
+      lastBoundary &&
+      !lastBoundary.hasNextToken &&
+      hasSpeechEnded(lastBoundary)
+    ) {
+      return lastBoundary;
     }
-    const ageMs = speech.getAgeMs();
-    return (
-      boundaries.findLast(isPhraseEnd) ??
-      (ageMs >= OVERDUE_AGE_MS ? boundaries.findLast(isNatural) : null) ??
-      (ageMs >= forcedAgeMs ? boundaries.at(-1 - VOLATILE_TOKEN_COUNT) : null)
-    );
+    for (const { isMatch, minAgeMs, minSpeechMs } of cutRules) {
+      const boundary =
+        speech.getAgeMs() >= minAgeMs && boundaries.findLast(isMatch);
+      if (boundary && speech.getSpeechMs(boundary.index) >= minSpeechMs) {
+        return boundary;
+      }
+    }
+    return null;
   }
 
   return function segmentSpeech() {
-    const boundary = findBoundary();
-    if (boundary) {
-      emitPhrase(boundary.index + 1);
+    const cut = findCut();
+    if (cut) {
+      emitPhrase(cut.index + 1);
     }
   };
 }

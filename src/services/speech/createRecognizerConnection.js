@@ -23,6 +23,7 @@ export function createRecognizerConnection(
   let stallTimerId = null;
   let missedCheckCount = 0;
   let restartCount = 0;
+  let restartErrorCode = null;
 
   function handleAudioLevel({ decibels }) {
     missedCheckCount = 0;
@@ -67,7 +68,10 @@ export function createRecognizerConnection(
     await stopRecognizer();
     if (!isClosed) {
       // After a rejection no level arrives, so the next stall check retries.
-      await Promise.allSettled([startRecognizer(request)]);
+      restartErrorCode = await startRecognizer(request).then(
+        () => null,
+        error => error.code,
+      );
     }
     if (!isClosed) {
       monitorStalls(request);
@@ -85,7 +89,7 @@ export function createRecognizerConnection(
       if (restartCount < MAX_RESTART_COUNT) {
         restartRecognizer(request);
       } else {
-        onError('failed');
+        onError(restartErrorCode ?? 'failed');
       }
     }, STALL_CHECK_INTERVAL_MS);
   }

@@ -34,7 +34,10 @@ export function createSpeechEngine(recognizer) {
 
   async function stopWithError(code) {
     await stopRecognition();
-    emitEvent('error', { code });
+    // The error does not concern a recognition that has started since.
+    if (!activeRecognition) {
+      emitEvent('error', { code });
+    }
   }
 
   async function startRecognition({ language, allowOnline, segmentation }) {

@@ -1,13 +1,9 @@
-import { createAudioTimeline, FRAME_MS } from './createAudioTimeline';
+import { createAudioTimeline } from './createAudioTimeline';
 import { createPendingSpeech } from './createPendingSpeech';
+import { createSoundMonitor } from './createSoundMonitor';
 
 /** The level above the voice threshold that fills the level bars. */
 const FULL_LEVEL_DECIBELS = 25;
-const UNRECOGNIZED_SOUND_MS = 20000;
-/** Quieter sound is not reported as unrecognized. */
-const AUDIBLE_DECIBELS = -50;
-/** A silence this long ends the sound that is being timed. */
-const SOUND_GAP_MS = 5000;
 
 /** Turns the levels and hypotheses of one recognition into the engine's events. */
 export function createSpeechProcessor({
@@ -18,6 +14,9 @@ export function createSpeechProcessor({
 }) {
   const timeline = createAudioTimeline();
   const speech = createPendingSpeech(timeline);
+  const soundMonitor = createSoundMonitor(isActive =>
+    emitEvent('unrecognizedSound', { isActive }),
+  );
   const segmentSpeech = createSegmenter({
     speech,
     timeline,
@@ -27,8 +26,6 @@ export function createSpeechProcessor({
   });
   let isSuspended = false;
   let captionText = '';
-  let soundMs = 0;
-  let isSoundUnrecognized = false;
 
   function emitPhrase(tokenCount) {
     emitFinal(speech.takePhrase(tokenCount));
@@ -41,15 +38,6 @@ export function createSpeechProcessor({
     }
   }
 
-  function setSoundMs(durationMs) {
-    soundMs = durationMs;
-    const isActive = soundMs >= UNRECOGNIZED_SOUND_MS;
-    if (isActive !== isSoundUnrecognized) {
-      isSoundUnrecognized = isActive;
-      emitEvent('unrecognizedSound', { isActive });
-    }
-  }
-
   function processPendingSpeech() {
     if (!isSuspended && speech.getTokens().length > 0) {
       segmentSpeech();
@@ -59,8 +47,8 @@ export function createSpeechProcessor({
 
   function processHypothesis(hypothesis) {
     speech.applyHypothesis(hypothesis);
-    if (speech.getText() && speech.getText() !== captionText) {
-      setSoundMs(0);
+    if (speech.getText() !== captionText) {
+      soundMonitor.resetSound();
     }
     processPendingSpeech();
   }
@@ -69,14 +57,7 @@ export function createSpeechProcessor({
     timeline.addLevel(decibels);
     const level = (decibels - timeline.getThreshold()) / FULL_LEVEL_DECIBELS;
     emitEvent('audioLevel', { level: Math.min(1, Math.max(0, level)) });
-    if (
-      timeline.getTrailingSilenceMs() >= SOUND_GAP_MS &&
-      !isSoundUnrecognized
-    ) {
-      setSoundMs(0);
-    } else if (decibels > AUDIBLE_DECIBELS && level > 0) {
-      setSoundMs(soundMs + FRAME_MS);
-    }
+    soundMonitor.addLevel(decibels, level > 0);
     processPendingSpeech();
   }
 
@@ -91,7 +72,7 @@ export function createSpeechProcessor({
       emitPhrase(tokenCount);
     }
     updateCaption();
-    setSoundMs(0);
+    soundMonitor.resetSound();
   }
 
   return {

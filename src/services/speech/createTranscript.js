@@ -8,6 +8,8 @@ export function createTranscript() {
   let utteranceText = '';
   /** The offset in `utteranceText` at which the last emitted word ends. */
   let emittedLength = 0;
+  /** True while `utteranceText` holds only emitted words that the last final left out. */
+  let isAfterOverflow = false;
 
   function getVolatileText() {
     const start =
@@ -26,6 +28,7 @@ export function createTranscript() {
     settledText = getPendingText();
     utteranceText = overflowText;
     emittedLength = overflowText.length;
+    isAfterOverflow = overflowText !== '';
   }
 
   function applyHypothesis({ text: rawText, isFinal, isAfterPause }) {
@@ -36,16 +39,25 @@ export function createTranscript() {
       }
       return;
     }
-    const hypothesis = { text, isFinal, isAfterPause };
+    const hypothesis = { text, isFinal, isAfterPause, isAfterOverflow };
     const match = matchHypothesis(utteranceText, emittedLength, hypothesis);
     if (!match) {
       endUtterance();
-    } else if (match.overflowText && !isFinal) {
-      // The longer text stays the reference until the partials pass it again.
+    } else if (
+      !isFinal &&
+      (match.overflowText || utteranceText.startsWith(text))
+    ) {
+      // The recognizer retracted words, and usually restores them. Its final decides.
+      return;
+    } else if (!isFinal && emittedLength > 0 && match.emittedLength === 0) {
+      // The hypothesis omits the emitted words, which a later one may restore.
+      const emittedText = utteranceText.slice(0, emittedLength);
+      utteranceText = joinTexts(emittedText, text);
       return;
     }
     utteranceText = text;
     emittedLength = match?.emittedLength ?? 0;
+    isAfterOverflow = false;
     if (isFinal) {
       endUtterance(match?.overflowText);
     }

@@ -2,49 +2,49 @@ import { alignTokens } from './alignTokens';
 import { tokenizeText } from './tokenizeText';
 
 // Only the text around the emitted offset is compared, so the cost is constant.
-const CONTEXT_LENGTH = 400;
+const CONTEXT_LENGTH = 500;
 const OLD_CONTEXT_TOKEN_COUNT = 20;
 const NEW_CONTEXT_TOKEN_COUNT = 40;
-/** A recognizer may replace an utterance of this size entirely while it is spoken. */
-const VOLATILE_TOKEN_COUNT = 6;
+/** The context when the hypothesis is shorter than the emitted text. */
+const OVERFLOW_CONTEXT_TOKEN_COUNT = 80;
+/** An utterance up to this size may be replaced entirely, or begin like the one before. */
+const SHORT_UTTERANCE_TOKEN_COUNT = 6;
 /** Fewer matching tokens can be a coincidence. */
-const MIN_OVERLAP_TOKEN_COUNT = 3;
+const MIN_OVERLAP_TOKEN_COUNT = 4;
+const PROVISIONAL_PUNCTUATION = /[.,?!。、，？！]$/;
 
-/** Returns up to `tokenCount` tokens on each side of `offset`. */
-function getContext(text, offset, tokenCount) {
+/** Returns the tokens around `offset`, and how many of them start before it. */
+function getContext(text, offset, maxBeforeCount, maxAfterCount) {
   const sliceStart = Math.max(0, offset - CONTEXT_LENGTH);
-  const tokens = tokenizeText(
-    text.slice(sliceStart, offset + CONTEXT_LENGTH),
-  ).map(({ key, start, end }) => ({
-    key,
-    start: start + sliceStart,
-    end: end + sliceStart,
-  }));
+  const slice = text.slice(sliceStart, offset + CONTEXT_LENGTH);
+  const tokens = tokenizeText(slice, sliceStart);
   const before = tokens
     .filter(token => token.start < offset)
-    .slice(-tokenCount);
+    .slice(-maxBeforeCount);
   const after = tokens
     .filter(token => token.start >= offset)
-    .slice(0, tokenCount);
+    .slice(0, maxAfterCount);
   return { tokens: [...before, ...after], beforeCount: before.length };
 }
 
-function isNewUtterance({ oldCount, newCount, alignment, hypothesis }) {
-  const { matchCount, newCounts } = alignment;
+function isNewUtterance({ oldCount, newCount, matchCount, hypothesis }) {
+  if (matchCount > SHORT_UTTERANCE_TOKEN_COUNT) {
+    return false;
+  }
   const isSimilar = matchCount >= Math.min(oldCount, newCount) / 2;
+  if (hypothesis.isAfterOverflow) {
+    return !isSimilar;
+  }
+  const wasShort = oldCount <= SHORT_UTTERANCE_TOKEN_COUNT;
   if (!hypothesis.isAfterPause) {
-    return !isSimilar && oldCount > VOLATILE_TOKEN_COUNT;
+    return !isSimilar && !wasShort;
   }
   if (hypothesis.isFinal) {
     // Number formatting can replace every word of a final.
-    return (
-      !isSimilar &&
-      !(oldCount <= VOLATILE_TOKEN_COUNT && /\d/.test(hypothesis.text))
-    );
+    return !isSimilar && !(wasShort && /\d/.test(hypothesis.text));
   }
-  const continuesOldText =
-    newCounts.length === oldCount && matchCount >= MIN_OVERLAP_TOKEN_COUNT;
-  return !isSimilar || (newCount <= oldCount / 2 && !continuesOldText);
+  const hasShrunk = newCount <= oldCount / 2;
+  return !isSimilar || (hasShrunk && matchCount < MIN_OVERLAP_TOKEN_COUNT);
 }
 
 /**
@@ -56,34 +56,38 @@ function isNewUtterance({ oldCount, newCount, alignment, hypothesis }) {
 export function matchHypothesis(oldText, emittedLength, hypothesis) {
   const { text } = hypothesis;
   const unchangedMatch = { emittedLength, overflowText: '' };
-  if (text.startsWith(oldText)) {
+  if (text.startsWith(oldText.replace(PROVISIONAL_PUNCTUATION, ''))) {
     return unchangedMatch;
   }
-  const oldContext = getContext(
+  const { tokens: oldTokens, beforeCount: emittedCount } = getContext(
     oldText,
     emittedLength,
+    text.length < emittedLength
+      ? OVERFLOW_CONTEXT_TOKEN_COUNT
+      : OLD_CONTEXT_TOKEN_COUNT,
     OLD_CONTEXT_TOKEN_COUNT,
   );
-  const newOffset = Math.min(emittedLength, text.length);
-  const newContext = getContext(text, newOffset, NEW_CONTEXT_TOKEN_COUNT);
-  const { tokens: oldTokens, beforeCount: emittedCount } = oldContext;
-  const { tokens: newTokens } = newContext;
+  const { tokens: newTokens, beforeCount } = getContext(
+    text,
+    Math.min(emittedLength, text.length),
+    NEW_CONTEXT_TOKEN_COUNT,
+    NEW_CONTEXT_TOKEN_COUNT,
+  );
   if (oldTokens.length === 0 || newTokens.length === 0) {
-    return emittedLength === 0 ? unchangedMatch : null;
+    return null;
   }
-  const alignment = alignTokens(
+  const { newCounts, matchCount } = alignTokens(
     oldTokens.map(token => token.key),
     newTokens.map(token => token.key),
-    Math.max(0, newContext.beforeCount - emittedCount),
+    Math.max(0, beforeCount - emittedCount),
   );
   const counts = { oldCount: oldTokens.length, newCount: newTokens.length };
-  if (isNewUtterance({ ...counts, alignment, hypothesis })) {
+  if (isNewUtterance({ ...counts, matchCount, hypothesis })) {
     return null;
   }
   if (text.startsWith(oldText.slice(0, emittedLength))) {
     return unchangedMatch;
   }
-  const { newCounts } = alignment;
   if (newCounts.length < emittedCount) {
     const overflowStart = oldTokens[newCounts.length].start;
     return {

@@ -16,13 +16,14 @@ const UNSPACED_ENDING = new RegExp(`[${HAN_AND_KANA}。、，！？]$`, 'u');
 
 /**
  * Returns `{key, start, end}` for each word of `text`, and for each character
- * cluster of a script without spaces. `key` is the lowercase word.
+ * cluster of a script without spaces. `key` is the lowercase word, and
+ * `offset` is added to each position.
  */
-export function tokenizeText(text) {
+export function tokenizeText(text, offset = 0) {
   return Array.from(text.matchAll(TOKEN), match => ({
     key: match[0].toLowerCase(),
-    start: match.index,
-    end: match.index + match[0].length,
+    start: offset + match.index,
+    end: offset + match.index + match[0].length,
   }));
 }
 
