@@ -2,7 +2,8 @@ import { version } from '../../package.json';
 
 export function createFakeDevice({ network }) {
   const controls = {
-    behavior: { preferredLanguages: ['en'] },
+    behavior: { preferredLanguages: ['en'], isScreenReaderEnabled: false },
+    appearance: 'system',
     clipboardText: '',
     haptics: [],
     isKeptAwake: false,
@@ -16,6 +17,12 @@ export function createFakeDevice({ network }) {
     },
     async isNetworkAvailable() {
       return network.isAvailable;
+    },
+    async isScreenReaderEnabled() {
+      return controls.behavior.isScreenReaderEnabled;
+    },
+    setAppearance(appearance) {
+      controls.appearance = appearance;
     },
     setKeepAwake(isEnabled) {
       controls.isKeptAwake = isEnabled;

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { normalizeErrors } from './normalizeErrors';
@@ -32,6 +32,11 @@ export function createDevice(nativeModule) {
     ...methods,
     vendor: Platform.OS === 'ios' ? 'apple' : 'google',
     getPreferredLanguages,
+    setAppearance(appearance) {
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      );
+    },
     setKeepAwake(isEnabled) {
       nativeModule.setKeepAwake(isEnabled);
     },

@@ -1,0 +1,71 @@
+import { ENGINE_CALL_TIMEOUT_MS } from '../../constants/timeouts';
+import { runWithTimeout } from '../../utils/runWithTimeout';
+import { isEarphoneOutput, isSameOutput } from '../audio/routes';
+
+/**
+ * Holds the audio route and the screen for a live session, and calls
+ * `onLost(stopReason)` when the session can no longer use them.
+ */
+export function createAudioSession({ platform, requiresEarphones, onLost }) {
+  const { routeMonitor, device } = platform;
+  let initialOutput = null;
+  let output = null;
+  let lastSelection = Promise.resolve();
+
+  function handleRoute(route) {
+    output = route.output;
+    initialOutput ??= output;
+    // Cars and loudspeakers report the same type as earphones, so any other device is a loss.
+    const hasEarphones =
+      isEarphoneOutput(output) && isSameOutput(output, initialOutput);
+    if (requiresEarphones && !hasEarphones) {
+      onLost('routeLost');
+    }
+  }
+
+  async function applySelection({ inputMic, outputRoute }) {
+    try {
+      const route = await runWithTimeout(
+        () => routeMonitor.selectRoute({ inputMic, outputRoute }),
+        ENGINE_CALL_TIMEOUT_MS,
+      );
+      handleRoute(route);
+    } catch (error) {
+      const isInterruption = error.code === 'interruption';
+      onLost(isInterruption ? 'interruption' : 'recognizerError');
+    }
+  }
+
+  const removeListeners = [
+    routeMonitor.addListener('routeChanged', route => {
+      // Changes before the first selection completes come from the app's own setup.
+      if (initialOutput) {
+        handleRoute(route);
+      }
+    }),
+    routeMonitor.addListener('interruption', () => onLost('interruption')),
+    routeMonitor.addListener('background', () => onLost('background')),
+  ];
+  device.setKeepAwake(true);
+
+  return {
+    isLoudspeakerOutput: () => output !== null && !isEarphoneOutput(output),
+    selectRoute(settings) {
+      lastSelection = applySelection(settings);
+      return lastSelection;
+    },
+    /** Releases the screen at once, and the route after `microphoneClosed` resolves. */
+    async releaseAudioSession(microphoneClosed) {
+      removeListeners.forEach(removeListener => removeListener());
+      device.setKeepAwake(false);
+      await Promise.all([microphoneClosed, lastSelection]);
+      // The session has ended, and the next selection replaces a route that stays held.
+      await Promise.allSettled([
+        runWithTimeout(
+          () => routeMonitor.releaseRoute(),
+          ENGINE_CALL_TIMEOUT_MS,
+        ),
+      ]);
+    },
+  };
+}
