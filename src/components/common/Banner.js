@@ -1,0 +1,73 @@
+import Info from 'lucide-react-native/icons/info';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTone } from '../../hooks/useTone';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
+import { PressableArea } from './PressableArea';
+import { Text } from './Text';
+
+/** A status `message` with an optional next step, `action`: `{label, onPress}`. */
+export function Banner({
+  message,
+  icon: Icon = Info,
+  tone = 'warning',
+  isBusy,
+  action,
+  style,
+}) {
+  const { color, colorName, backgroundColor } = useTone(tone);
+  useAnnouncement(message);
+
+  return (
+    <View style={[styles.banner, { backgroundColor }, style]}>
+      <View style={styles.status}>
+        <View aria-hidden>
+          {isBusy ? (
+            <ActivityIndicator color={color} />
+          ) : (
+            <Icon size={18} color={color} />
+          )}
+        </View>
+        <Text
+          variant="secondaryStrong"
+          color={colorName}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <PressableArea onPress={action.onPress} style={styles.action}>
+          <Text variant="chip" color={colorName} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </PressableArea>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+  },
+  // The action moves to its own line when it leaves the message less than flexBasis.
+  status: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 10,
+  },
+  message: { flex: 1 },
+  action: { alignItems: 'flex-end' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

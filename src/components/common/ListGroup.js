@@ -1,0 +1,21 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { CardSegment } from './CardSegment';
+
+/** A card with a divider between its children. */
+export function ListGroup({ children, ...props }) {
+  const rows = Children.toArray(children);
+  return (
+    <View {...props}>
+      {rows.map((row, index) => (
+        <CardSegment
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
+          {row}
+        </CardSegment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { OverlayPortal } from '../../context/OverlayContext';
+import { useStyles } from '../../hooks/useStyles';
+import { MOTION_DURATION_MS } from '../../theme/metrics';
+
+const ENTERING = FadeIn.duration(MOTION_DURATION_MS);
+
+/** The scrim and the ways to dismiss that `Dialog` and `Sheet` share. */
+export function Overlay({ onClose, style, children }) {
+  const styles = useStyles(createStyles);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS === 'android' && isFocused) {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onClose();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [isFocused, onClose]);
+
+  return (
+    <OverlayPortal>
+      <Animated.View
+        entering={ENTERING}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, style]}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </Animated.View>
+    </OverlayPortal>
+  );
+}
+
+const createStyles = palette =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: palette.scrim },
+  });

@@ -1,0 +1,81 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DETECT_LANGUAGE } from '../../constants/languages';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
+import { useLanguagePicker } from '../../hooks/useLanguagePicker';
+import { spacing } from '../../theme/metrics';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { LanguageButton } from './LanguageButton';
+
+// A longer word does not fit beside an avatar in half of the bar.
+const LONG_WORD = /\S{11}/;
+
+/** `onChange` receives the changed languages. `onSwap` replaces the plain exchange of the two. */
+export function LanguageBar({
+  mode,
+  sourceLang,
+  targetLang,
+  onChange,
+  onSwap,
+}) {
+  const { t } = useTranslation();
+  const { isNarrow } = useCompactLayout();
+  const openPicker = useLanguagePicker({
+    mode,
+    sourceLang,
+    targetLang,
+    onChange,
+  });
+  const hasAvatars =
+    !isNarrow &&
+    ![sourceLang, targetLang].some(code =>
+      LONG_WORD.test(t(`languages.${code}`)),
+    );
+
+  function swapLanguages() {
+    onChange({ sourceLang: targetLang, targetLang: sourceLang });
+  }
+
+  return (
+    <Card style={styles.bar}>
+      <LanguageButton
+        language={sourceLang}
+        labelKey="languageBar.source"
+        tone="primary"
+        hasAvatar={hasAvatars}
+        onPress={() => openPicker('sourceLang')}
+        style={styles.source}
+      />
+      <IconButton
+        icon={ArrowLeftRight}
+        iconSize={18}
+        tone="primarySolid"
+        label={t('languageBar.swap')}
+        isDisabled={!onSwap && sourceLang === DETECT_LANGUAGE}
+        onPress={onSwap ?? swapLanguages}
+      />
+      <LanguageButton
+        language={targetLang}
+        labelKey="languageBar.target"
+        tone="accent"
+        hasAvatar={hasAvatars}
+        onPress={() => openPicker('targetLang')}
+        style={styles.target}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  source: { flex: 1 },
+  target: { flex: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,52 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { PressableArea } from '../common/PressableArea';
+import { Text } from '../common/Text';
+import { LanguageAvatar } from './LanguageAvatar';
+
+/** Shows `language` and opens the picker. `labelKey` names its role for a screen reader. */
+export function LanguageButton({
+  language,
+  labelKey,
+  tone,
+  hasAvatar = true,
+  style,
+  onPress,
+}) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const name = t(`languages.${language}`);
+
+  return (
+    <PressableArea
+      aria-label={t(labelKey, { language: name })}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
+      {hasAvatar && <LanguageAvatar language={language} tone={tone} />}
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      <View>
+        <ChevronDown size={16} color={palette.textSecondary} />
+      </View>
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 6,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppStore } from '../../context/AppContext';
+import { spacing } from '../../theme/metrics';
+import { Banner } from '../common/Banner';
+
+const selectLoadErrorCode = state => state.loadErrorCode;
+
+export function StorageErrorBanner() {
+  const { t } = useTranslation();
+  const retryStorage = useAppStore('data', state => state.retryStorage);
+  const hasWriteError = useAppStore('data', state => state.hasWriteError);
+  const errorCode = [
+    useAppStore('minutes', selectLoadErrorCode),
+    useAppStore('favorites', selectLoadErrorCode),
+    useAppStore('setups', selectLoadErrorCode),
+    useAppStore('preferences', selectLoadErrorCode),
+    hasWriteError && 'writeFailed',
+  ].find(Boolean);
+  if (!errorCode) {
+    return null;
+  }
+
+  return (
+    <Banner
+      icon={TriangleAlert}
+      tone="danger"
+      message={t(`storage.${errorCode}`)}
+      action={{ label: t('common.retry'), onPress: () => retryStorage() }}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

@@ -1,0 +1,31 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Languages from 'lucide-react-native/icons/languages';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+
+export const TAB_NAME_BY_MODE = {
+  interpreter: 'Interpreter',
+  conversation: 'Conversation',
+  translate: 'Translate',
+};
+
+export const ICON_BY_MODE = {
+  interpreter: Headphones,
+  conversation: MessagesSquare,
+  translate: Languages,
+};
+
+export const TAB_BY_NAME = {
+  Interpreter: {
+    icon: ICON_BY_MODE.interpreter,
+    labelKey: 'modes.interpreter',
+  },
+  Conversation: {
+    icon: ICON_BY_MODE.conversation,
+    labelKey: 'modes.conversation',
+  },
+  Translate: { icon: ICON_BY_MODE.translate, labelKey: 'modes.translate' },
+  Saved: { icon: Bookmark, labelKey: 'tabs.saved' },
+  Settings: { icon: SlidersHorizontal, labelKey: 'tabs.settings' },
+};

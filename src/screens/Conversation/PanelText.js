@@ -1,0 +1,82 @@
+import { useRef } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Text } from '../../components/common/Text';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
+import { spacing } from '../../theme/metrics';
+
+// The longest text that fits a panel at each size; longer text scrolls at the last one.
+const TEXT_SIZES = [
+  { variant: 'turn', maxLength: 64, compactMaxLength: 16 },
+  { variant: 'headline', maxLength: 150, compactMaxLength: 48 },
+  { variant: 'phrase', maxLength: Infinity, compactMaxLength: Infinity },
+];
+
+function getVariant(text, textType, isShort) {
+  // A person's own words are only a check, so they never take the largest size.
+  const isOwnText = textType === 'caption' || textType === 'source';
+  return TEXT_SIZES.slice(isOwnText ? 1 : 0).find(
+    size => text.length <= (isShort ? size.compactMaxLength : size.maxLength),
+  ).variant;
+}
+
+/** The body of a panel: `text` shrinks with its length, then scrolls. A press takes the turn. */
+export function PanelText({
+  text,
+  textType,
+  promptColor,
+  language,
+  onPress,
+  children,
+}) {
+  const scrollRef = useRef(null);
+  const { isShort } = useCompactLayout();
+  const colorByTextType = {
+    caption: 'text',
+    translation: 'text',
+    source: 'textSecondary',
+  };
+
+  function scrollToNewText() {
+    if (textType === 'caption') {
+      scrollRef.current.scrollToEnd({ animated: false });
+    } else {
+      scrollRef.current.scrollTo({ y: 0, animated: false });
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      onContentSizeChange={scrollToNewText}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={styles.content}
+    >
+      <Pressable
+        role="button"
+        accessibilityLanguage={language}
+        onPress={onPress}
+        style={styles.pressable}
+      >
+        <Text
+          variant={getVariant(text, textType, isShort)}
+          color={colorByTextType[textType] ?? promptColor}
+          language={language}
+        >
+          {text}
+        </Text>
+        {children}
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  pressable: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,82 @@
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../components/common/CardSegment';
+import { EmptyState } from '../../components/common/EmptyState';
+import { SearchField } from '../../components/common/SearchField';
+import { TranslationAttribution } from '../../components/language/TranslationAttribution';
+import { StopReasonBanner } from '../../components/session/StopReasonBanner';
+import { useAppStore } from '../../context/AppContext';
+import { spacing } from '../../theme/metrics';
+import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { ReviewRow } from './ReviewRow';
+import { SessionSummary } from './SessionSummary';
+
+const MIN_SEARCHABLE_PHRASE_COUNT = 8;
+
+function useMatchingPhrases(phrases, query) {
+  const searchTexts = useMemo(
+    () =>
+      phrases.map(phrase =>
+        normalizeSearchText(`${phrase.translatedText} ${phrase.sourceText}`),
+      ),
+    [phrases],
+  );
+  return useMemo(() => {
+    const searchText = normalizeSearchText(query);
+    return phrases.filter((_, index) =>
+      searchTexts[index].includes(searchText),
+    );
+  }, [phrases, query, searchTexts]);
+}
+
+export function ReviewList({ mode }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const phrases = useAppStore('session', state => state.phrases);
+  const matchingPhrases = useMatchingPhrases(phrases, query);
+
+  return (
+    <FlatList
+      data={matchingPhrases}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <StopReasonBanner mode={mode} />
+          <SessionSummary phrases={phrases} />
+          <TranslationAttribution />
+          {phrases.length >= MIN_SEARCHABLE_PHRASE_COUNT && (
+            <SearchField
+              label={t('review.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon={Search} message={t('review.noMatch')} />
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === matchingPhrases.length - 1}
+        >
+          <ReviewRow phrase={item} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

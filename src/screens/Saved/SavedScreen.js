@@ -1,0 +1,5 @@
+import { TabScreen } from '../../components/layout/TabScreen';
+
+export function SavedScreen() {
+  return <TabScreen title="Saved" />;
+}

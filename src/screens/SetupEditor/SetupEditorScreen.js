@@ -1,0 +1,5 @@
+import { ModalScreen } from '../../components/layout/ModalScreen';
+
+export function SetupEditorScreen() {
+  return <ModalScreen title="SetupEditor" />;
+}

@@ -1,0 +1,6 @@
+/** Returns whole `seconds` as mm:ss; the minutes may exceed 99. */
+export function formatDuration(seconds) {
+  return [Math.floor(seconds / 60), seconds % 60]
+    .map(value => String(value).padStart(2, '0'))
+    .join(':');
+}
