@@ -1,7 +1,29 @@
 import { LANGUAGE_CODES } from '../constants/languages';
 
-/** Android can report Mandarin as `cmn`, and Indonesian by its legacy code. */
-const BASE_LANGUAGE_BY_ALIAS = { cmn: 'zh', in: 'id' };
+/** Android reports `cmn`, the legacy code `in`, and ISO 639-2 codes from some voice engines. */
+const BASE_LANGUAGE_BY_ALIAS = {
+  ara: 'ar',
+  cmn: 'zh',
+  deu: 'de',
+  eng: 'en',
+  fra: 'fr',
+  hin: 'hi',
+  in: 'id',
+  ind: 'id',
+  ita: 'it',
+  jpn: 'ja',
+  kor: 'ko',
+  nld: 'nl',
+  pol: 'pl',
+  por: 'pt',
+  rus: 'ru',
+  spa: 'es',
+  tha: 'th',
+  tur: 'tr',
+  ukr: 'uk',
+  vie: 'vi',
+  zho: 'zh',
+};
 const NON_LATIN_BASE_LANGUAGES = [
   'ar',
   'hi',

@@ -13,6 +13,8 @@ it.each([
   ['en-us-x-tpf-local', 'en', 'US'],
   ['ar-001', 'ar', null],
   ['in-ID', 'id', 'ID'],
+  ['deu-DEU', 'de', null],
+  ['eng-x-lvariant-f00', 'en', null],
   ['zh', 'zh-Hans', null],
   ['zh-CN', 'zh-Hans', 'CN'],
   ['zh-SG', 'zh-Hans', 'SG'],

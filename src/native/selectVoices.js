@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../constants/languages';
 import { parseLanguageTag } from './parseLanguageTag';
 
 const USUAL_REGION_BY_LANGUAGE = {
@@ -28,31 +29,34 @@ function isCantonese({ language, region }) {
   return language === 'zh-Hant' && region === 'HK';
 }
 
-// iOS reuses a name across regions. The Android module builds unique names itself.
-function getDistinctName(voice, voices) {
-  const isAmbiguous = voices.some(
-    other => other.name === voice.name && other.region !== voice.region,
-  );
-  return isAmbiguous && voice.region
-    ? `${voice.name} (${voice.region})`
-    : voice.name;
+// An Android voice has no name but its identifier, such as `en-us-x-tpf-local`.
+function getReadableName({ id, name, language }, index) {
+  return name === id ? `${LANGUAGES[language].nativeName} ${index + 1}` : name;
 }
 
-/** Returns the `nativeVoices` that speak `language`, its usual region first. */
+/**
+ * Returns the `nativeVoices` that speak `language`, its usual region first. Other
+ * regions are named, because iOS reuses a voice's name across regions.
+ */
 export function selectVoices(nativeVoices, language) {
   const voices = nativeVoices
     .map(voice => ({ ...voice, ...parseLanguageTag(voice.language) }))
-    .filter(voice => voice.language === language && !isCantonese(voice));
+    .filter(voice => voice.language === language && !isCantonese(voice))
+    // Android returns an unordered set, and the numbers in names must be stable.
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
   const hasUsualRegion = ({ region }) =>
-    region === USUAL_REGION_BY_LANGUAGE[language];
+    region === null || region === USUAL_REGION_BY_LANGUAGE[language];
 
   return [
     ...voices.filter(hasUsualRegion),
     ...voices.filter(voice => !hasUsualRegion(voice)),
-  ].map(voice => ({
-    id: voice.id,
-    name: getDistinctName(voice, voices),
-    language,
-    quality: voice.quality,
-  }));
+  ].map((voice, index) => {
+    const name = getReadableName(voice, index);
+    return {
+      id: voice.id,
+      name: hasUsualRegion(voice) ? name : `${name} (${voice.region})`,
+      language,
+      quality: voice.quality,
+    };
+  });
 }

@@ -1,7 +1,16 @@
 import { selectVoices } from './selectVoices';
 
-function createVoice(name, language) {
-  return { id: `${language}.${name}`, name, language, quality: 'enhanced' };
+function createIosVoice(name, language) {
+  return {
+    id: `com.apple.voice.${language}.${name}`,
+    name,
+    language,
+    quality: 'default',
+  };
+}
+
+function createAndroidVoice(id, language) {
+  return { id, name: id, language, quality: 'default' };
 }
 
 function selectNames(nativeVoices, language) {
@@ -9,33 +18,45 @@ function selectNames(nativeVoices, language) {
 }
 
 it('returns only the voices of the language, with its app code', () => {
-  const xander = createVoice('Xander', 'nl-NL');
-  const voices = selectVoices([createVoice('Anna', 'de-DE'), xander], 'nl');
+  const xander = { ...createIosVoice('Xander', 'nl-NL'), quality: 'enhanced' };
+  const voices = selectVoices([createIosVoice('Anna', 'de-DE'), xander], 'nl');
   expect(voices).toEqual([{ ...xander, language: 'nl' }]);
 });
 
-it('lists the usual region first', () => {
-  const voices = [createVoice('Daniel', 'en-GB'), createVoice('Ava', 'en-US')];
-  expect(selectNames(voices, 'en')).toEqual(['Ava', 'Daniel']);
+it('lists the usual region first and names the other regions', () => {
+  const voices = [
+    createIosVoice('Eddy', 'en-GB'),
+    createIosVoice('Eddy', 'en-US'),
+  ];
+  expect(selectNames(voices, 'en')).toEqual(['Eddy', 'Eddy (GB)']);
 });
 
-it('adds the region to a name that two regions share', () => {
-  const voices = [createVoice('Eddy', 'en-US'), createVoice('Eddy', 'en-GB')];
-  expect(selectNames(voices, 'en')).toEqual(['Eddy (US)', 'Eddy (GB)']);
+it('numbers Android voices in the order of their identifiers', () => {
+  const voices = [
+    createAndroidVoice('es-us-x-sfb-local', 'es-US'),
+    createAndroidVoice('es-es-x-eed-local', 'es-ES'),
+    createAndroidVoice('es-es-x-eea-local', 'es-ES'),
+  ];
+  expect(selectVoices(voices, 'es')).toMatchObject([
+    { id: 'es-es-x-eea-local', name: 'Español 1' },
+    { id: 'es-es-x-eed-local', name: 'Español 2' },
+    { id: 'es-us-x-sfb-local', name: 'Español 3 (US)' },
+  ]);
 });
 
 it('separates the two Chinese scripts', () => {
   const voices = [
-    createVoice('Tingting', 'zh-CN'),
-    createVoice('Meijia', 'cmn-Hant-TW'),
+    createIosVoice('Tingting', 'zh-CN'),
+    createIosVoice('Meijia', 'zh-TW'),
   ];
   expect(selectNames(voices, 'zh-Hans')).toEqual(['Tingting']);
   expect(selectNames(voices, 'zh-Hant')).toEqual(['Meijia']);
 });
 
-it.each(['zh-HK', 'yue-HK'])(
-  'offers no Cantonese voice (%s) for Traditional Chinese',
-  tag => {
-    expect(selectVoices([createVoice('Sinji', tag)], 'zh-Hant')).toEqual([]);
-  },
-);
+it('offers no Cantonese voice for Traditional Chinese', () => {
+  const voices = [
+    createIosVoice('Sinji', 'zh-HK'),
+    createAndroidVoice('yue-hk-x-jar-local', 'yue-HK'),
+  ];
+  expect(selectVoices(voices, 'zh-Hant')).toEqual([]);
+});
