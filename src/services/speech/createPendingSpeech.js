@@ -6,8 +6,8 @@ import { tokenizeText } from './tokenizeText';
 
 /** A recognizer may drop its text once it has not changed for this long. */
 const UTTERANCE_GAP_MS = 1000;
-/** The lag is uncertain, so a pause is located by a frame up to this far inside it. */
-const PAUSE_MARGIN_FRAME_COUNT = 2;
+/** The lag is an estimate, so a word may end this much later than it indicates. */
+const LAG_MARGIN_FRAME_COUNT = 2;
 
 /**
  * Holds the words that have not been emitted, and locates them in the audio of
@@ -84,7 +84,7 @@ export function createPendingSpeech(timeline) {
       getAudioEndIndex(0),
     )) {
       const innerIndex =
-        startIndex + Math.min(frameCount / 2, PAUSE_MARGIN_FRAME_COUNT);
+        startIndex + Math.min(frameCount / 2, LAG_MARGIN_FRAME_COUNT);
       const tokenIndex = tokens.findLastIndex(
         (_, index) => getAudioEndIndex(index) <= innerIndex,
       );
@@ -143,7 +143,10 @@ export function createPendingSpeech(timeline) {
     getAgeMs: () => timeline.getElapsedMs(tokens[0].arrivalIndex),
     /** Returns the voiced time up to and including token `index`. */
     getSpeechMs: index =>
-      timeline.getVoicedMs(getAudioStartIndex(), getAudioEndIndex(index)),
+      timeline.getVoicedMs(
+        getAudioStartIndex(),
+        getAudioEndIndex(index) + LAG_MARGIN_FRAME_COUNT,
+      ),
     /** Returns whether token `index` is unlikely to be rewritten. */
     isStable: index =>
       isSettled(index) ||

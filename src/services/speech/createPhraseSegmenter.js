@@ -32,8 +32,8 @@ function createCutRules(language) {
     : 0;
   return [
     { isMatch: isSentenceEnd, minAgeMs: 0, minSpeechMs: 1200 },
-    { isMatch: isNatural, minAgeMs: 0, minSpeechMs: 1400 },
-    { isMatch: isNatural, minAgeMs: 4000, minSpeechMs: 800 },
+    { isMatch: isNatural, minAgeMs: 0, minSpeechMs: 1500 },
+    { isMatch: isNatural, minAgeMs: 4000, minSpeechMs: 1000 },
     { isMatch: isShortPause, minAgeMs: 4000, minSpeechMs: 2000 },
     { isMatch: isBeforeClause, minAgeMs: 4500, minSpeechMs: 2000 },
     { isMatch: isWordEnd, minAgeMs: 6000 + delayMs, minSpeechMs: 0 },

@@ -1,0 +1,137 @@
+import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
+import { startSpeechHarness } from './testUtils/createSpeechHarness';
+
+const startHarness = options =>
+  startSpeechHarness(createFakeRecognizer, options);
+
+const SIX_SECOND_SCRIPT =
+  'the night train from the coast is late, and we will wait here for it';
+
+describe('voicedSeconds', () => {
+  it.each([
+    ['a quiet room', {}, {}],
+    ['a noisy room', { speechDecibels: -22, noiseDecibels: -37 }, {}],
+    [
+      'a quiet, distant speaker',
+      { speechDecibels: -54, noiseDecibels: -67 },
+      {},
+    ],
+    ['a recognizer that lags by a second', {}, { lagMs: 1000 }],
+    ['a recognizer that updates once a second', {}, { updateIntervalMs: 1000 }],
+  ])(
+    'adds up to 6 over a split utterance with %s',
+    async (_, room, recognizer) => {
+      const harness = await startHarness(room);
+      harness.speakScript(SIX_SECOND_SCRIPT, recognizer);
+      harness.sendSilence(3000);
+      expect(harness.getPhrases()).toHaveLength(2);
+      expect(harness.getVoicedSeconds()).toBe(6);
+    },
+  );
+
+  it('excludes silence before and within a phrase', async () => {
+    const harness = await startHarness({ segmentation: 'turn' });
+    harness.sendSilence(10000);
+    harness.speakScript('today | | the | | train | | is | | late');
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it.each([
+    [200, 3],
+    [300, 2],
+  ])(
+    'with gaps of %i ms between five words, is %i',
+    async (gapMs, expectedSeconds) => {
+      const harness = await startHarness({ segmentation: 'turn' });
+      for (let count = 1; count <= 5; count += 1) {
+        harness.sendSilence(gapMs);
+        harness.sendSound(400);
+        harness.sendPartial('again '.repeat(count));
+      }
+      await harness.engine.stopRecognition();
+      expect(harness.getVoicedSeconds()).toBe(expectedSeconds);
+    },
+  );
+
+  it('does not drift over many short utterances', async () => {
+    const harness = await startHarness();
+    for (let count = 0; count < 50; count += 1) {
+      harness.speakScript('Yes');
+      harness.sendFinal('Yes.');
+      harness.sendSilence(1000);
+    }
+    expect(harness.getVoicedSeconds()).toBe(20);
+  });
+
+  it('does not drift over many short turns', async () => {
+    const harness = await startHarness({ segmentation: 'turn' });
+    for (let count = 0; count < 10; count += 1) {
+      harness.sendSilence(500);
+      harness.speakScript('yes');
+      await harness.engine.stopRecognition();
+      await harness.startRecognition({ segmentation: 'turn' });
+    }
+    expect(harness.getVoicedSeconds()).toBe(4);
+  });
+
+  it('is capped by the text when a minute of noise precedes one word', async () => {
+    const harness = await startHarness();
+    harness.sendSound(60000);
+    harness.sendFinal('Hello.');
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it('excludes steady noise that begins during the session', async () => {
+    const harness = await startHarness({
+      speechDecibels: -20,
+      noiseDecibels: -38,
+    });
+    for (let count = 0; count < 100; count += 1) {
+      harness.controls.emitAudioLevel(-60);
+    }
+    harness.sendSilence(30000);
+    harness.speakScript('today | | the | | train | | is | | late');
+    harness.sendSilence(2000);
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+});
+
+describe('audioLevel', () => {
+  it.each([
+    [-40, 0],
+    [0, 1],
+  ])('in a room at -40 dB, maps %i dB to %i', async (decibels, level) => {
+    const harness = await startHarness({ noiseDecibels: -40 });
+    harness.sendSilence(2000);
+    harness.controls.emitAudioLevel(decibels);
+    expect(harness.events.audioLevel.at(-1)).toEqual({ level });
+  });
+});
+
+describe('unrecognizedSound', () => {
+  it('becomes active after 20 s of sound without words', async () => {
+    const harness = await startHarness();
+    harness.sendSound(19900);
+    expect(harness.events.unrecognizedSound).toEqual([]);
+    harness.sendSound(100);
+    expect(harness.events.unrecognizedSound).toEqual([{ isActive: true }]);
+  });
+
+  it('becomes inactive when words come', async () => {
+    const harness = await startHarness();
+    harness.sendSound(21000);
+    harness.sendPartial('hello');
+    expect(harness.events.unrecognizedSound.at(-1)).toEqual({
+      isActive: false,
+    });
+  });
+
+  it('does not add up sounds that long silences separate', async () => {
+    const harness = await startHarness();
+    harness.sendSound(15000);
+    harness.sendSilence(60000);
+    harness.sendSound(15000);
+    expect(harness.events.unrecognizedSound).toEqual([]);
+  });
+});
