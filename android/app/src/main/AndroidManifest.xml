@@ -27,11 +27,12 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
+        <!-- With singleTask, the launcher icon would close Play's purchase sheet during a bank's verification. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:screenOrientation="portrait"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
