@@ -1,13 +1,25 @@
 const { pressControl } = require('./pressControl');
 const { simulateSpeech } = require('./simulateSpeech');
 
-/** Chooses `language` in the picker, through the control named by the string `labelKey`. */
+const TOUR_LINES = [
+  'Bienvenidos a la Alhambra.',
+  'Ahora entramos en el Patio de los Leones.',
+  'Los sultanes vivieron aquí durante más de dos siglos.',
+];
+
+/** Opens the picker through the language button whose label is the string `labelKey`. */
+function openPicker(page, t, labelKey) {
+  return pressControl(page, new RegExp(`^${t(labelKey, { language: '' })}`));
+}
+
+function pressLanguage(page, t, language) {
+  const name = t(`languages.${language}`).replace(/[()]/g, '.');
+  return pressControl(page, new RegExp(`^${name},`), 'radio');
+}
+
 async function chooseLanguage(page, t, labelKey, language) {
-  await pressControl(page, new RegExp(`^${t(labelKey, { language: '' })}`));
-  const name = new RegExp(
-    `^${t(`languages.${language}`).replace(/[().]/g, '.')},`,
-  );
-  await pressControl(page, name, 'radio');
+  await openPicker(page, t, labelKey);
+  await pressLanguage(page, t, language);
 }
 
 /** Presses Start and speaks each of `lines`. */
@@ -15,8 +27,21 @@ async function startAndSpeak(page, t, lines) {
   await pressControl(page, t('session.start'));
   await page.waitForFunction('controls.recognizer.getActiveRequest()');
   for (const line of lines) {
-    await simulateSpeech(page, line, 500);
+    await simulateSpeech(page, line);
   }
+}
+
+/** Starts Interpreter from Spanish into English, whatever the phone's language, and speaks `lines`. */
+async function startTour(page, t, lines) {
+  const sourceButton = page.getByRole('button', {
+    name: t('languageBar.source', { language: t('languages.es') }),
+  });
+  await page.getByRole('tablist').waitFor();
+  if (!(await sourceButton.isVisible())) {
+    await pressControl(page, t('languageBar.swap'));
+    await chooseLanguage(page, t, 'languageBar.source', 'es');
+  }
+  await startAndSpeak(page, t, lines);
 }
 
 /** Shows `text` as words that are still being spoken. */
@@ -28,4 +53,12 @@ function showCaption(page, text) {
   }, text);
 }
 
-module.exports = { chooseLanguage, showCaption, startAndSpeak };
+module.exports = {
+  chooseLanguage,
+  openPicker,
+  pressLanguage,
+  showCaption,
+  startAndSpeak,
+  startTour,
+  TOUR_LINES,
+};

@@ -16,7 +16,7 @@ export const LANGUAGES = {
   fr: { nativeName: 'Français' },
   de: { nativeName: 'Deutsch' },
   hi: { nativeName: 'हिन्दी', usesSystemFont: true },
-  id: { nativeName: 'Bahasa Indonesia' },
+  id: { nativeName: 'Indonesia' },
   it: { nativeName: 'Italiano' },
   ja: { nativeName: '日本語', usesSystemFont: true },
   ko: { nativeName: '한국어', usesSystemFont: true },

@@ -12,6 +12,8 @@ function createAppStore(platform, stores, playbackQueue) {
 
   return createStore(set => ({
     isLaunched: false,
+    /** Increases with each Delete all, so that screens drop the text they hold. */
+    resetCount: 0,
 
     async launchApp() {
       disconnectStores = connectStores(platform, stores, playbackQueue);
@@ -33,9 +35,10 @@ function createAppStore(platform, stores, playbackQueue) {
       stores.preferences.getState().applySetup(setup);
     },
 
-    deleteAllData() {
+    async deleteAllData() {
       stores.session.getState().discardSession();
-      return stores.data.getState().deleteAllData();
+      await stores.data.getState().deleteAllData();
+      set(({ resetCount }) => ({ resetCount: resetCount + 1 }));
     },
   }));
 }

@@ -1,68 +1,70 @@
-const { chooseLanguage, showCaption, startAndSpeak } = require('../../support/liveSteps');
+const { createScene } = require('../../support/createScene');
+const { chooseLanguage, showCaption, startAndSpeak, startTour, TOUR_LINES } = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
+const { simulateSpeech } = require('../../support/simulateSpeech');
 
-const LINES = [
-  'Bienvenidos a la Alhambra.',
-  'Ahora entramos en el Patio de los Leones.',
-  'Los sultanes vivieron aquí durante más de dos siglos.',
-];
-
-function createScene(name, run, onBeforeLaunch) {
-  return { name: `interpreter-${name}`, run, options: { isAutoplayEnabled: false, onBeforeLaunch } };
+function slowVoice({ voiceEngine }) {
+  voiceEngine.behavior.charactersPerSecond = 1;
 }
 
-function createLaunchScene(name, onBeforeLaunch) {
-  return createScene(name, page => page.getByRole('tablist').waitFor(), onBeforeLaunch);
+function fastVoice({ voiceEngine }) {
+  voiceEngine.behavior.charactersPerSecond = 60;
+}
+
+function createScriptScene(language) {
+  return createScene(
+    `interpreter-script-${language}`,
+    async (page, t) => {
+      await chooseLanguage(page, t, 'languageBar.target', language);
+      await chooseLanguage(page, t, 'languageBar.source', 'fr');
+      await startAndSpeak(page, t, ['Où puis-je acheter un billet pour Lyon ?', 'Au distributeur à côté de l’entrée.']);
+    },
+    fastVoice,
+  );
 }
 
 const scenes = [
-  createLaunchScene('ready'),
-  createLaunchScene('no-earphones', controls =>
-    controls.routeMonitor.setOutput({ type: 'speaker', name: 'Speaker' }),
-  ),
-  createLaunchScene('download', controls => {
-    controls.recognizer.behavior.statusByLanguage.es = 'download';
-  }),
-  createLaunchScene('unsupported', controls => {
-    controls.translationEngine.behavior.statusByLanguage.es = 'unsupported';
-  }),
-  createLaunchScene('permission', controls => controls.permissions.setStatuses('denied')),
-  createLaunchScene('no-voice', controls => {
-    controls.voiceEngine.behavior.languagesWithoutVoice = ['en', 'es', 'nl'];
-  }),
-  createLaunchScene('storage-error', controls => {
-    controls.storage.behavior.failingReads = ['ledger'];
-  }),
   createScene(
-    'consent',
+    'interpreter-starting',
     (page, t) => pressControl(page, t('session.start')),
-    controls => {
-      controls.recognizer.behavior.statusByLanguage.es = 'onlineOnly';
-      controls.recognizer.behavior.statusByLanguage.en = 'onlineOnly';
-    },
-  ),
-  createScene('voice-sheet', (page, t) =>
-    pressControl(page, new RegExp(`^${t('interpreter.voiceAndSpeed')}`)),
-  ),
-  createScene('microphone-sheet', (page, t) =>
-    pressControl(page, new RegExp(`^${t('audio.microphone')}`)),
-  ),
-  createScene(
-    'starting',
-    (page, t) => pressControl(page, t('session.start')),
-    controls => {
-      controls.recognizer.behavior.startDelayMs = Infinity;
+    ({ recognizer }) => {
+      recognizer.behavior.startDelayMs = Infinity;
     },
   ),
   createScene(
-    'listening',
+    'interpreter-listening',
     async (page, t) => {
-      await pressControl(page, t('session.start'));
-      await page.evaluate(() => {
-        window.controls.samplePlayer.isAutoplayEnabled = true;
-      });
+      await startTour(page, t, TOUR_LINES);
+      await showCaption(page, 'El agua baja de las montañas y mantiene frescas');
     },
+    fastVoice,
   ),
+  createScene(
+    'interpreter-paused-failed-phrase',
+    async (page, t) => {
+      await startTour(page, t, TOUR_LINES.slice(0, 2));
+      await page.evaluate("controls.translationEngine.behavior.errorCode = 'failed'");
+      await simulateSpeech(page, TOUR_LINES[2]);
+      await pressControl(page, t('session.pause'));
+    },
+    fastVoice,
+  ),
+  createScene(
+    'interpreter-behind',
+    (page, t) => startTour(page, t, [...TOUR_LINES, TOUR_LINES[1]]),
+    slowVoice,
+  ),
+  createScene('interpreter-captions-only', async (page, t) => {
+    await startTour(page, t, TOUR_LINES.slice(0, 2));
+    await pressControl(page, t('interpreter.captionsOnly'), 'switch');
+  }),
+  createScene('interpreter-no-words', async (page, t) => {
+    await startAndSpeak(page, t, []);
+    await page.waitForTimeout(1000);
+    await page.evaluate('controls.samplePlayer.playNoise()');
+    await page.getByText(t('session.unrecognizedSound')).waitFor({ timeout: 30000 });
+  }),
+  ...['ar', 'th', 'hi', 'ja'].map(createScriptScene),
 ];
 
 module.exports = { scenes };

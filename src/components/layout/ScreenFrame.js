@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });

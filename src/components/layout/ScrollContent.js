@@ -19,7 +19,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  dense: { gap: spacing.xs },
+  dense: { gap: spacing.xs, paddingBottom: 0 },
 });

@@ -10,7 +10,7 @@ import { useSystemScreens } from '../../hooks/useSystemScreens';
 import { Banner } from '../common/Banner';
 import { PairStatusBanner } from '../language/PairStatusBanner';
 
-/** Explains `blocker`, with the action that removes it. */
+/** Explains `blocker`, with the action that removes it. `StorageErrorBanner` explains `ledger`. */
 export function StartBlockerBanner({
   blocker,
   pairStatus,
@@ -22,7 +22,6 @@ export function StartBlockerBanner({
   const { openAppSettings, openRoutePicker } = useSystemScreens();
   const stopSession = useAppStore('session', state => state.stopSession);
   const refreshDevice = useAppStore('device', state => state.refreshDevice);
-  const retryStorage = useAppStore('data', state => state.retryStorage);
 
   const banner = {
     otherSession: { labelKey: 'common.stop', onPress: stopSession },
@@ -31,7 +30,6 @@ export function StartBlockerBanner({
       labelKey: 'blockers.select',
       onPress: openRoutePicker,
     },
-    ledger: { labelKey: 'common.retry', onPress: retryStorage },
     minutes: {
       icon: Timer,
       labelKey: 'blockers.addMinutes',

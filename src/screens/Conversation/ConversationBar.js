@@ -1,8 +1,8 @@
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/common/Badge';
@@ -84,7 +84,7 @@ export function ConversationBar({ isRunning }) {
       <IconButton
         role="switch"
         aria-checked={isRotated}
-        icon={FlipVertical2}
+        icon={RotateCwSquare}
         iconSize={18}
         tone="surface"
         label={t('conversation.rotatePanel')}

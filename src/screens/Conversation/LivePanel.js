@@ -48,6 +48,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
   );
   const prompt = PANEL_PROMPTS[language][panel.promptName];
   const takeTurn = () => selectTurn(language);
+  const isCaptionShown = panel.textType === 'caption';
   const isOwnSide = side === 'sourceLang';
 
   const header = (
@@ -69,7 +70,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
           <Text variant="label" language={language}>
             {LANGUAGES[language].nativeName}
           </Text>
-          {panel.text && (
+          {panel.text && !isCaptionShown && (
             <Text
               variant="secondaryStrong"
               color={panel.isListening ? tone : 'textSecondary'}
@@ -81,7 +82,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
         </View>
         {panel.isListening && <LevelBars color={tone} />}
       </PressableArea>
-      {panel.textType === 'caption' && (
+      {isCaptionShown && (
         <Button
           size="small"
           tone={`${tone}Solid`}
@@ -91,7 +92,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
           onPress={finishTurn}
         />
       )}
-      {panel.textType === 'translation' && (
+      {!isCaptionShown && panel.phrase?.status === 'translated' && (
         <ReplayButton phrase={panel.phrase} />
       )}
     </>

@@ -3,7 +3,8 @@ import { Card } from '../../components/common/Card';
 import { useTone } from '../../hooks/useTone';
 import { spacing } from '../../theme/metrics';
 
-const MIN_PANEL_HEIGHT = 120;
+const MIN_PANEL_HEIGHT = 104;
+const FOOTER_HEIGHT = 40;
 
 /** One person's half of the screen. */
 export function PanelFrame({
@@ -16,11 +17,13 @@ export function PanelFrame({
 }) {
   const { color, backgroundColor } = useTone(tone);
   const { fontScale } = useWindowDimensions();
+  // Both panels get the same room for text.
+  const footerHeight = footer ? FOOTER_HEIGHT : 0;
   return (
     <Card
       style={[
         styles.panel,
-        { minHeight: MIN_PANEL_HEIGHT * fontScale },
+        { flexBasis: MIN_PANEL_HEIGHT * fontScale + footerHeight },
         isActive && { borderColor: color, backgroundColor },
         isRotated && styles.rotated,
       ]}
@@ -34,7 +37,7 @@ export function PanelFrame({
 
 const styles = StyleSheet.create({
   panel: {
-    flex: 1,
+    flexGrow: 1,
     borderWidth: 2,
     paddingVertical: spacing.xs,
     paddingHorizontal: 14,

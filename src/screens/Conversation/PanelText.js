@@ -4,18 +4,18 @@ import { Text } from '../../components/common/Text';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { spacing } from '../../theme/metrics';
 
-// The longest text that fits a panel at each size; longer text scrolls at the last one.
+// The longest text that fits a panel at each size, on a regular and on a short screen.
 const TEXT_SIZES = [
-  { variant: 'turn', maxLength: 64, compactMaxLength: 16 },
-  { variant: 'headline', maxLength: 150, compactMaxLength: 48 },
-  { variant: 'phrase', maxLength: Infinity, compactMaxLength: Infinity },
+  { variant: 'turn', maxLength: 64, shortMaxLength: 14 },
+  { variant: 'headline', maxLength: 150, shortMaxLength: 24 },
+  { variant: 'phrase', maxLength: Infinity, shortMaxLength: Infinity },
 ];
 
 function getVariant(text, textType, isShort) {
   // A person's own words are only a check, so they never take the largest size.
   const isOwnText = textType === 'caption' || textType === 'source';
   return TEXT_SIZES.slice(isOwnText ? 1 : 0).find(
-    size => text.length <= (isShort ? size.compactMaxLength : size.maxLength),
+    size => text.length <= (isShort ? size.shortMaxLength : size.maxLength),
   ).variant;
 }
 
@@ -36,20 +36,19 @@ export function PanelText({
     source: 'textSecondary',
   };
 
-  function scrollToNewText() {
+  function followCaption() {
     if (textType === 'caption') {
       scrollRef.current.scrollToEnd({ animated: false });
-    } else {
-      scrollRef.current.scrollTo({ y: 0, animated: false });
     }
   }
 
   return (
     <ScrollView
+      key={textType}
       ref={scrollRef}
       nestedScrollEnabled
       alwaysBounceVertical={false}
-      onContentSizeChange={scrollToNewText}
+      onContentSizeChange={followCaption}
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >

@@ -17,6 +17,9 @@ export function Caption() {
     'session',
     session => session.state === 'paused',
   );
+  const hasPhrases = useAppStore('session', state => state.phrases.length > 0);
+  // Between the phrases of a talk the caption is empty only for a moment.
+  const idleText = hasPhrases ? '…' : t('interpreter.emptyCaption');
   const { lineHeight } = getTextStyle('caption', language);
   const height = LINE_COUNT * lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
@@ -29,12 +32,7 @@ export function Caption() {
           language={caption ? language : undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {caption ||
-            t(
-              isPaused
-                ? 'interpreter.pausedCaption'
-                : 'interpreter.emptyCaption',
-            )}
+          {caption || (isPaused ? t('interpreter.pausedCaption') : idleText)}
         </Text>
       </View>
     </View>

@@ -46,11 +46,7 @@ export function LiveStatus() {
         <Text variant="label">{pair}</Text>
         <View style={styles.facts}>
           <RecognitionLabel />
-          <IconLabel
-            icon={Mic}
-            label={t(`audio.inputMics.${inputMic}`)}
-            aria-label={t(`session.inputMics.${inputMic}`)}
-          />
+          <IconLabel icon={Mic} label={t(`session.inputMics.${inputMic}`)} />
         </View>
       </View>
       <DelayBadge />

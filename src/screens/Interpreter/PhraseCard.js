@@ -30,6 +30,7 @@ function PhraseCardContent({ phrase }) {
           tone={isPlaying ? 'plainPrimary' : 'plain'}
           label={t('phrase.replay')}
           onPress={playText}
+          style={styles.replay}
         />
       )}
     </Card>
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: spacing.sm,
     paddingVertical: spacing.md,
-    paddingRight: spacing.sm,
   },
   texts: { flex: 1 },
+  replay: { marginRight: -spacing.sm },
 });

@@ -1,19 +1,46 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Text } from '../../components/common/Text';
 import { LanguageBar } from '../../components/language/LanguageBar';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EndedSessionBanner } from '../../components/session/EndedSessionBanner';
 import { StartFacts } from '../../components/session/StartFacts';
 import { MissingVoiceBanner } from '../../components/voice/MissingVoiceBanner';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useModeSettings } from '../../hooks/useModeSettings';
 import { AudioRows } from './AudioRows';
 
-export function ReadyView() {
+/** On a short screen the illustration gives way, so that the controls stay in view. */
+function Instructions() {
   const { t } = useTranslation();
+  const { isShort } = useCompactLayout();
+  const facts = <StartFacts mode="interpreter" />;
+
+  if (isShort) {
+    return (
+      <>
+        <Text variant="secondary" color="textSecondary" isCentered>
+          {t('interpreter.readyMessage')}
+        </Text>
+        {facts}
+      </>
+    );
+  }
+  return (
+    <EmptyState
+      icon={Headphones}
+      title={t('interpreter.readyTitle')}
+      message={t('interpreter.readyMessage')}
+    >
+      {facts}
+    </EmptyState>
+  );
+}
+
+export function ReadyView() {
   const [{ sourceLang, targetLang }, updateSettings] =
     useModeSettings('interpreter');
-
   return (
     <ScrollContent>
       <EndedSessionBanner mode="interpreter" />
@@ -24,13 +51,7 @@ export function ReadyView() {
         onChange={updateSettings}
       />
       <MissingVoiceBanner language={targetLang} />
-      <EmptyState
-        icon={Headphones}
-        title={t('interpreter.readyTitle')}
-        message={t('interpreter.readyMessage')}
-      >
-        <StartFacts mode="interpreter" />
-      </EmptyState>
+      <Instructions />
       <AudioRows />
     </ScrollContent>
   );

@@ -44,12 +44,21 @@ export function LanguagePickerScreen({ navigation }) {
     navigation.goBack();
   }
 
+  // The picker stays open meanwhile, because it hosts the system's prompt and any failure.
+  async function selectAndDownload(language, models) {
+    selectLanguage(language);
+    const isDownloaded = await stores.languages
+      .getState()
+      .downloadModels(models);
+    if (isDownloaded && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   function handlePress({ language, status, models }) {
     const { allowOnlineRecognition } = stores.preferences.getState();
     if (status === 'download') {
-      // The picker stays open, because it hosts the system's download prompt and any failure.
-      selectLanguage(language);
-      stores.languages.getState().downloadModels(models);
+      selectAndDownload(language, models);
     } else if (status === 'onlineOnly' && !allowOnlineRecognition) {
       setConsentLanguage(language);
     } else {

@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: -spacing.sm,
   },
-  delay: { flexGrow: 1 },
+  // The delay wraps to two lines before the Save button moves to its own.
+  delay: { flexGrow: 1, flexBasis: 60 },
 });

@@ -96,5 +96,5 @@ export function ReviewScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   saveAll: { flexShrink: 1, marginRight: -spacing.lg },
-  note: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  note: { marginBottom: -spacing.xs },
 });

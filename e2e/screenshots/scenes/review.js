@@ -1,0 +1,48 @@
+const { createScene } = require('../../support/createScene');
+const { startTour, TOUR_LINES } = require('../../support/liveSteps');
+const { pressControl } = require('../../support/pressControl');
+const { simulateSpeech } = require('../../support/simulateSpeech');
+
+function fastVoice({ voiceEngine }) {
+  voiceEngine.behavior.charactersPerSecond = 100;
+}
+
+async function reviewLongSession(page, t) {
+  await startTour(page, t, [...TOUR_LINES, ...TOUR_LINES, ...TOUR_LINES, ...TOUR_LINES]);
+  await pressControl(page, t('common.stop'));
+  await page.getByRole('searchbox').waitFor();
+}
+
+const scenes = [
+  createScene(
+    'review-saved',
+    async (page, t) => {
+      await startTour(page, t, TOUR_LINES);
+      await page.waitForTimeout(500);
+      await pressControl(page, t('common.stop'));
+      await page.getByRole('checkbox').nth(1).click();
+    },
+    fastVoice,
+  ),
+  createScene(
+    'review-route-lost',
+    async (page, t) => {
+      await startTour(page, t, TOUR_LINES.slice(0, 1));
+      await page.evaluate("controls.translationEngine.behavior.errorCode = 'failed'");
+      await simulateSpeech(page, TOUR_LINES[1]);
+      await page.evaluate("controls.routeMonitor.setOutput({ type: 'speaker', name: 'Speaker' })");
+    },
+    fastVoice,
+  ),
+  createScene('review-search', reviewLongSession, fastVoice),
+  createScene(
+    'review-discard',
+    async (page, t) => {
+      await reviewLongSession(page, t);
+      await pressControl(page, t('common.done'));
+    },
+    fastVoice,
+  ),
+];
+
+module.exports = { scenes };
