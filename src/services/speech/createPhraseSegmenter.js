@@ -19,7 +19,8 @@ const isNatural = boundary =>
 const isShortPause = boundary => boundary.pauseMs >= SHORT_PAUSE_MS;
 const isBeforeClause = boundary => boundary.isBeforeClause;
 const isWordEnd = boundary => boundary.isWordEnd;
-const isBetweenTokens = boundary => boundary.hasNextToken;
+// Chinese and Thai show no word ends, but recognizers add whole words.
+const isUpdateEnd = boundary => boundary.isUpdateEnd;
 
 /**
  * The first rule that applies cuts at its last matching boundary. A rule applies
@@ -35,9 +36,9 @@ function createCutRules(language) {
     { isMatch: isNatural, minAgeMs: 0, minSpeechMs: 1500 },
     { isMatch: isNatural, minAgeMs: 4000, minSpeechMs: 1000 },
     { isMatch: isShortPause, minAgeMs: 4000, minSpeechMs: 2000 },
-    { isMatch: isBeforeClause, minAgeMs: 4500, minSpeechMs: 2000 },
-    { isMatch: isWordEnd, minAgeMs: 6000 + delayMs, minSpeechMs: 0 },
-    { isMatch: isBetweenTokens, minAgeMs: 7000 + delayMs, minSpeechMs: 0 },
+    { isMatch: isBeforeClause, minAgeMs: 5000, minSpeechMs: 2000 },
+    { isMatch: isWordEnd, minAgeMs: 6500 + delayMs, minSpeechMs: 0 },
+    { isMatch: isUpdateEnd, minAgeMs: 7500 + delayMs, minSpeechMs: 0 },
   ];
 }
 

@@ -71,6 +71,15 @@ describe('rewritten words', () => {
     expect(await stopAndGetPhrases(harness)).toEqual(['ice cream']);
   });
 
+  it('takes a long hypothesis with few common words for a rewrite', async () => {
+    const harness = await startHarness();
+    harness.sendPartial('a gallop pole fund that most add dolls agree');
+    harness.sendPartial('the Gallup poll found that most adults agree');
+    expect(await stopAndGetPhrases(harness)).toEqual([
+      'the Gallup poll found that most adults agree',
+    ]);
+  });
+
   it('does not repeat words that are retracted and restored', async () => {
     const harness = await startAfterPhrase(
       'the night train from the coast is late',

@@ -14,7 +14,7 @@ function isWordEnd(key, separator, nextKey) {
 export function listBoundaries(speech, language) {
   const tokens = speech.getTokens();
   const pauseDurationsMs = speech.listPauseDurationsMs();
-  const boundaries = tokens.map(({ key, end }, index) => {
+  const boundaries = tokens.map(({ key, end, arrivalIndex }, index) => {
     const nextToken = tokens[index + 1];
     const separator = speech.getText().slice(end, nextToken?.start);
     // Recognizers put a provisional period on the last word of a partial.
@@ -26,6 +26,7 @@ export function listBoundaries(speech, language) {
         : null,
       pauseMs: pauseDurationsMs[index],
       hasNextToken: nextToken !== undefined,
+      isUpdateEnd: nextToken?.arrivalIndex > arrivalIndex,
       isWordEnd:
         nextToken !== undefined && isWordEnd(key, separator, nextToken.key),
       isBeforeClause:

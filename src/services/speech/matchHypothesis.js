@@ -7,10 +7,11 @@ const OLD_CONTEXT_TOKEN_COUNT = 20;
 const NEW_CONTEXT_TOKEN_COUNT = 40;
 /** The context when the hypothesis is shorter than the emitted text. */
 const OVERFLOW_CONTEXT_TOKEN_COUNT = 80;
-/** An utterance up to this size may be replaced entirely, or begin like the one before. */
+/** An utterance up to this size may be rewritten entirely. */
 const SHORT_UTTERANCE_TOKEN_COUNT = 6;
-/** Fewer matching tokens can be a coincidence. */
+/** A smaller overlap between two hypotheses can be a coincidence. */
 const MIN_OVERLAP_TOKEN_COUNT = 4;
+const MIN_OVERLAP_SHARE = 0.25;
 const PROVISIONAL_PUNCTUATION = /[.,?!。、，？！]$/;
 
 /** Returns the tokens around `offset`, and how many of them start before it. */
@@ -28,23 +29,27 @@ function getContext(text, offset, maxBeforeCount, maxAfterCount) {
 }
 
 function isNewUtterance({ oldCount, newCount, matchCount, hypothesis }) {
-  if (matchCount > SHORT_UTTERANCE_TOKEN_COUNT) {
+  const matchShare = matchCount / Math.min(oldCount, newCount);
+  if (
+    matchCount >= MIN_OVERLAP_TOKEN_COUNT &&
+    matchShare >= MIN_OVERLAP_SHARE
+  ) {
     return false;
   }
-  const isSimilar = matchCount >= Math.min(oldCount, newCount) / 2;
+  const isSimilar = matchShare >= 0.5;
+  const hasShrunk = newCount <= oldCount / 2;
+  const wasShort = oldCount <= SHORT_UTTERANCE_TOKEN_COUNT;
   if (hypothesis.isAfterOverflow) {
     return !isSimilar;
   }
-  const wasShort = oldCount <= SHORT_UTTERANCE_TOKEN_COUNT;
   if (!hypothesis.isAfterPause) {
-    return !isSimilar && !wasShort;
+    return !isSimilar && hasShrunk && !wasShort;
   }
   if (hypothesis.isFinal) {
     // Number formatting can replace every word of a final.
     return !isSimilar && !(wasShort && /\d/.test(hypothesis.text));
   }
-  const hasShrunk = newCount <= oldCount / 2;
-  return !isSimilar || (hasShrunk && matchCount < MIN_OVERLAP_TOKEN_COUNT);
+  return !isSimilar || hasShrunk;
 }
 
 /**
