@@ -46,7 +46,7 @@ export function LanguageBar({
         tone="primary"
         hasAvatar={hasAvatars}
         onPress={() => openPicker('sourceLang')}
-        style={styles.source}
+        style={[styles.side, !isNarrow && styles.equalWidth]}
       />
       <IconButton
         icon={ArrowLeftRight}
@@ -62,7 +62,7 @@ export function LanguageBar({
         tone="accent"
         hasAvatar={hasAvatars}
         onPress={() => openPicker('targetLang')}
-        style={styles.target}
+        style={[styles.side, styles.target, !isNarrow && styles.equalWidth]}
       />
     </Card>
   );
@@ -72,10 +72,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  source: { flex: 1 },
-  target: { flex: 1, justifyContent: 'flex-end' },
+  side: { flexGrow: 1, flexShrink: 1 },
+  equalWidth: { flexBasis: 0 },
+  target: { justifyContent: 'flex-end' },
 });

@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   speakerTexts: { flexShrink: 1, alignItems: 'flex-start' },
-  failure: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  failure: { alignSelf: 'flex-start', marginBottom: spacing.xs },
 });

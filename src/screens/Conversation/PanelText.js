@@ -58,6 +58,7 @@ export function PanelText({
         onPress={onPress}
         style={styles.pressable}
       >
+        {children}
         <Text
           variant={getVariant(text, textType, isShort)}
           color={colorByTextType[textType] ?? promptColor}
@@ -65,7 +66,6 @@ export function PanelText({
         >
           {text}
         </Text>
-        {children}
       </Pressable>
     </ScrollView>
   );

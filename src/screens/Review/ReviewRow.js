@@ -9,6 +9,7 @@ import { IconLabel } from '../../components/common/IconLabel';
 import { PressableArea } from '../../components/common/PressableArea';
 import { Text } from '../../components/common/Text';
 import { PhraseTexts } from '../../components/session/PhraseTexts';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFavoriteToggle } from '../../hooks/useFavoriteToggle';
 import { usePhrasePlayback } from '../../hooks/usePhrasePlayback';
 import { spacing } from '../../theme/metrics';
@@ -17,6 +18,8 @@ function PhraseActions({ phrase }) {
   const { t } = useTranslation();
   const { isPlaying, togglePlayback } = usePhrasePlayback(phrase);
   const { isSaved, toggleFavorite } = useFavoriteToggle(phrase);
+  const { isNarrow } = useCompactLayout();
+  const saveLabel = t(isSaved ? 'common.saved' : 'common.save');
 
   return (
     <View style={styles.actions}>
@@ -38,7 +41,8 @@ function PhraseActions({ phrase }) {
         icon={Bookmark}
         isIconFilled={isSaved}
         tone={isSaved ? 'primarySolid' : 'neutral'}
-        label={t(isSaved ? 'common.saved' : 'common.save')}
+        aria-label={saveLabel}
+        label={isNarrow ? undefined : saveLabel}
         onPress={toggleFavorite}
       />
     </View>
@@ -65,6 +69,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: -spacing.sm,
   },
-  // The delay wraps to two lines before the Save button moves to its own.
-  delay: { flexGrow: 1, flexBasis: 60 },
+  delay: { flexGrow: 1 },
 });
