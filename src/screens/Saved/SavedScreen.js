@@ -1,5 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { useAppStore } from '../../context/AppContext';
+import { usePalette } from '../../context/PaletteContext';
+import { spacing } from '../../theme/metrics';
+import { FavoritesSegment } from './FavoritesSegment';
+import { SavedMenu } from './SavedMenu';
+import { SegmentTabs } from './SegmentTabs';
+import { SetupsSegment } from './SetupsSegment';
+
+const COMPONENT_BY_SEGMENT = {
+  favorites: FavoritesSegment,
+  setups: SetupsSegment,
+};
 
 export function SavedScreen() {
-  return <TabScreen title="Saved" />;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  // A segment has the name of the store that it lists.
+  const [segment, setSegment] = useState('favorites');
+  const loadStatus = useAppStore(segment, state => state.loadStatus);
+  const Segment = COMPONENT_BY_SEGMENT[segment];
+
+  return (
+    <TabScreen title={t('tabs.saved')}>
+      <View style={styles.toolbar}>
+        <SegmentTabs selectedSegment={segment} onSelect={setSegment} />
+        <SavedMenu />
+      </View>
+      {loadStatus === 'loading' && (
+        <ActivityIndicator
+          aria-label={t('saved.loading')}
+          color={palette.primary}
+          style={styles.indicator}
+        />
+      )}
+      {/* After a failed load, TabScreen shows the error, and an empty state would be untrue. */}
+      {loadStatus === 'ready' && <Segment />}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  indicator: { flex: 1 },
+});
