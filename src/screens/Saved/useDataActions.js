@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useStores } from '../../context/AppContext';
+import { usePlatform, useStores } from '../../context/AppContext';
 import { useShowToast } from '../../context/ToastContext';
+import { resolveUiLanguage } from '../../i18n/createI18n';
 
 const MESSAGE_KEY_BY_ERROR_CODE = {
   exportFailed: 'saved.errors.exportFailed',
@@ -12,8 +13,9 @@ const MESSAGE_KEY_BY_ERROR_CODE = {
 
 /** Returns Saved's export and delete actions. Each shows its failure with Retry. */
 export function useDataActions() {
-  const { t, i18n } = useTranslation();
-  const { app, data, setups } = useStores();
+  const { t } = useTranslation();
+  const { device } = usePlatform();
+  const { app, data, preferences, setups } = useStores();
   const showToast = useShowToast();
 
   async function runWithRetryToast(operation) {
@@ -51,7 +53,11 @@ export function useDataActions() {
       runWithRetryToast(async () => {
         await app.getState().deleteAllData();
         // `t` is bound to the interface language from before the reset.
-        showToast({ message: i18n.t('saved.deleteAll.done') });
+        const lng = resolveUiLanguage(
+          preferences.getState().uiLanguage,
+          device.getPreferredLanguages(),
+        );
+        showToast({ message: t('saved.deleteAll.done', { lng }) });
       }),
   };
 }
