@@ -46,6 +46,9 @@ export function connectStores(platform, stores, playbackQueue) {
       handlePreferencesChange(stores, preferences, previous),
     ),
     stores.minutes.subscribe((minutes, previous) => {
+      if (minutes.balanceSeconds !== previous.balanceSeconds) {
+        stores.session.getState().handleBalanceChange();
+      }
       if (isLowBalanceReached(minutes, previous)) {
         device.triggerHaptic('warning');
       }

@@ -31,20 +31,18 @@ export function createLanguagesStore(platform) {
     }
 
     async function requestVoices(language) {
-      try {
-        const voices = await runWithTimeout(
-          () => platform.voiceEngine.getVoices(language),
-          ENGINE_CALL_TIMEOUT_MS,
-        );
-        set({
-          voicesByLanguage: { ...get().voicesByLanguage, [language]: voices },
-        });
-        return voices;
-      } catch {
-        // The caller reports a missing voice, and the next call asks again.
+      const voices = await runWithTimeout(
+        () => platform.voiceEngine.getVoices(language),
+        ENGINE_CALL_TIMEOUT_MS,
+      ).catch(() => {
+        // The next call asks again. Until then, an empty list shows the missing-voice notice.
         voiceRequestByLanguage.delete(language);
-        return [];
-      }
+        return get().voicesByLanguage[language] ?? [];
+      });
+      set({
+        voicesByLanguage: { ...get().voicesByLanguage, [language]: voices },
+      });
+      return voices;
     }
 
     return {

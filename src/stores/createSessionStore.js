@@ -108,13 +108,14 @@ export function createSessionStore(platform, stores, playbackQueue) {
 
     async function runStart(mode) {
       const startIndex = ++startCount;
+      const isCancelled = () => startIndex !== startCount;
       const { state, stopReason } = get();
       const { sourceLang, targetLang } = stores.preferences.getState()[mode];
       const languages = { sourceLang, targetLang, turnLang: sourceLang };
       set({ ...languages, mode, state: 'starting', stopReason: null });
       await releasePromise;
-      await prepareSessionStart(platform, stores, mode);
-      if (startIndex !== startCount) {
+      await prepareSessionStart(platform, stores, { mode, isCancelled });
+      if (isCancelled()) {
         return;
       }
       if (readStartBlocker(stores, mode)) {
@@ -177,6 +178,7 @@ export function createSessionStore(platform, stores, playbackQueue) {
       setMuted: isMuted => activeSession?.setMuted(isMuted),
       selectTurn: language => activeSession?.selectTurn(language),
       finishTurn: () => activeSession?.finishTurn(),
+      handleBalanceChange: () => activeSession?.handleBalanceChange(),
       applyRouteSettings: () => activeSession?.applyRouteSettings(),
     };
   });

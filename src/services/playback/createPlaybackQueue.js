@@ -50,8 +50,7 @@ export function createPlaybackQueue({
     if (!voice) {
       return 'noVoice';
     }
-    const speed = options.speed + speedIncrease;
-    const { earphonesOnly } = options;
+    const { speed, earphonesOnly } = options;
     for (const text of splitSpeechText(item.text)) {
       const request = { text, voiceId: voice.id, speed, earphonesOnly };
       const outcome = signal.aborted
@@ -74,12 +73,19 @@ export function createPlaybackQueue({
       emitChanged();
       return;
     }
-    const { item, abortController, resolve } = currentEntry;
+    const { item, isRequested, abortController, resolve } = currentEntry;
     const options = getPlaybackOptions(item);
-    updateSpeedIncrease(options);
+    let { speed } = options;
+    // A user's request is no part of the backlog, so catch-up neither affects it nor ends with it.
+    if (!isRequested) {
+      updateSpeedIncrease(options);
+      speed += speedIncrease;
+    }
     // Emitted before the voice starts, so that Conversation closes the microphone first.
     emitChanged();
-    resolve(await speakItem(item, options, abortController.signal));
+    resolve(
+      await speakItem(item, { ...options, speed }, abortController.signal),
+    );
     playNextEntry();
   }
 

@@ -3,10 +3,15 @@ import { runWithTimeout } from '../../utils/runWithTimeout';
 import { isEarphoneOutput, isSameOutput } from '../audio/routes';
 
 /**
- * Holds the audio route and the screen for a live session, and calls
- * `onLost(stopReason)` when the session can no longer use them.
+ * Holds the audio route and the screen for a live session. Calls `onChange` for
+ * each usable route, and `onLost(stopReason)` when the session can no longer use them.
  */
-export function createAudioSession({ platform, requiresEarphones, onLost }) {
+export function createAudioSession({
+  platform,
+  requiresEarphones,
+  onChange,
+  onLost,
+}) {
   const { routeMonitor, device } = platform;
   let initialOutput = null;
   let output = null;
@@ -20,20 +25,13 @@ export function createAudioSession({ platform, requiresEarphones, onLost }) {
       isEarphoneOutput(output) && isSameOutput(output, initialOutput);
     if (requiresEarphones && !hasEarphones) {
       onLost('routeLost');
+    } else {
+      onChange();
     }
   }
 
-  async function applySelection({ inputMic, outputRoute }) {
-    try {
-      const route = await runWithTimeout(
-        () => routeMonitor.selectRoute({ inputMic, outputRoute }),
-        ENGINE_CALL_TIMEOUT_MS,
-      );
-      handleRoute(route);
-    } catch (error) {
-      const isInterruption = error.code === 'interruption';
-      onLost(isInterruption ? 'interruption' : 'recognizerError');
-    }
+  function handleSelectionError({ code }) {
+    onLost(code === 'interruption' ? 'interruption' : 'recognizerError');
   }
 
   const removeListeners = [
@@ -49,10 +47,13 @@ export function createAudioSession({ platform, requiresEarphones, onLost }) {
   device.setKeepAwake(true);
 
   return {
+    isRouteSelected: () => output !== null,
     isLoudspeakerOutput: () => output !== null && !isEarphoneOutput(output),
-    selectRoute(settings) {
-      lastSelection = applySelection(settings);
-      return lastSelection;
+    selectRoute({ inputMic, outputRoute }) {
+      lastSelection = runWithTimeout(
+        () => routeMonitor.selectRoute({ inputMic, outputRoute }),
+        ENGINE_CALL_TIMEOUT_MS,
+      ).then(handleRoute, handleSelectionError);
     },
     /** Releases the screen at once, and the route after `microphoneClosed` resolves. */
     async releaseAudioSession(microphoneClosed) {

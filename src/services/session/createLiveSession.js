@@ -27,7 +27,6 @@ export function createLiveSession({
 }) {
   const { sourceLang, targetLang } = getSettings();
   const isConversation = mode === 'conversation';
-  let isRouteSelected = false;
   let hasStarted = false;
   let isPaused = false;
   let isMuted = false;
@@ -37,6 +36,7 @@ export function createLiveSession({
   const audioSession = createAudioSession({
     platform,
     requiresEarphones: !isConversation,
+    onChange: updateSession,
     onLost: stopSession,
   });
   const microphone = createMicrophone({
@@ -107,7 +107,7 @@ export function createLiveSession({
   }
 
   function updateSession() {
-    if (isStopped || !isRouteSelected) {
+    if (isStopped || !audioSession.isRouteSelected()) {
       return;
     }
     microphone.synchronizeMicrophone(getListeningLanguage());
@@ -146,14 +146,14 @@ export function createLiveSession({
 
   function handlePhraseSettled(phrase) {
     onPhraseChange(phrase);
-    if (phrase.status === 'translated' && !isStopped && !isMuted) {
-      playPhrase(phrase);
+    if (phrase.status === 'translated' && !isStopped) {
+      deliverPhrase(phrase);
     }
     updateSession();
   }
 
-  async function playPhrase(phrase) {
-    const outcome = await playbackQueue.enqueueItem({
+  function playPhrase(phrase) {
+    return playbackQueue.enqueueItem({
       id: phrase.id,
       text: phrase.translatedText,
       language: phrase.targetLang,
@@ -164,6 +164,10 @@ export function createLiveSession({
         reportChanges({ lastDelayMs: delayMs });
       },
     });
+  }
+
+  async function deliverPhrase(phrase) {
+    const outcome = isMuted ? 'cancelled' : await playPhrase(phrase);
     turns?.handlePhraseDelivered(phrase);
     reportChanges({ hasPlaybackFailed: outcome === 'failed' });
     updateSession();
@@ -192,15 +196,18 @@ export function createLiveSession({
     }
   }
 
-  audioSession.selectRoute(getSettings()).then(() => {
-    isRouteSelected = true;
-    updateSession();
-  });
+  function applyRouteSettings() {
+    audioSession.selectRoute(getSettings());
+  }
+
+  applyRouteSettings();
 
   return {
     usesOnlineRecognition: onlineLanguages.length > 0,
     stopSession,
     finishTurn,
+    applyRouteSettings,
+    handleBalanceChange: updateSession,
     discardPhrases: pipeline.discardPhrases,
     setPaused(value) {
       isPaused = value;
@@ -216,10 +223,6 @@ export function createLiveSession({
     selectTurn(language) {
       turns.selectTurn(language);
       isPaused = false;
-      updateSession();
-    },
-    async applyRouteSettings() {
-      await audioSession.selectRoute(getSettings());
       updateSession();
     },
   };

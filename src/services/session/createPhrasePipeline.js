@@ -58,10 +58,13 @@ export function createPhrasePipeline({
     pendingCount += 1;
     lastSettlement = lastSettlement.then(async () => {
       const translatedText = await translation;
-      pendingCount -= 1;
-      if (!isDiscarded) {
-        onPhraseSettled(billPhrase(phrase, translatedText));
+      if (isDiscarded) {
+        return;
       }
+      // Pending while it is billed, so that the phrase that uses the last minutes still plays.
+      const settledPhrase = billPhrase(phrase, translatedText);
+      pendingCount -= 1;
+      onPhraseSettled(settledPhrase);
     });
     onPhraseAdded(phrase);
   }

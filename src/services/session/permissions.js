@@ -6,8 +6,10 @@ export function hasDeniedPermission(statuses) {
   return Object.values(statuses).includes('denied');
 }
 
+/** Returns false for empty `statuses`, which have not been read yet. */
 export function hasAllPermissions(statuses) {
-  return Object.values(statuses).every(status => status === 'granted');
+  const values = Object.values(statuses);
+  return values.length > 0 && values.every(status => status === 'granted');
 }
 
 /**
