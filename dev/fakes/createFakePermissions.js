@@ -7,10 +7,12 @@ export function createFakePermissions({ routeControls }) {
     answer: 'granted',
     /** Above 0, the dialog reports `background` for this long, as on Android. */
     dialogBackgroundMs: 0,
+    statusDelayMs: 0,
   };
 
   const permissions = {
     async getPermissionStatuses() {
+      await waitForDelay(behavior.statusDelayMs);
       return { ...behavior.statuses };
     },
     async requestPermissions() {

@@ -132,6 +132,7 @@ export function createFakeRecognizer({ network }) {
     getListenerCount: emitter.getListenerCount,
     /** Returns `{language, isOnline}` while the microphone is open, else null. */
     getActiveRequest: () => activeRequest,
+    isSpeechActive: () => speech !== null,
     emitError(code = 'failed') {
       closeMicrophone();
       emitter.emitEvent('error', { code });

@@ -1,5 +1,6 @@
 import { createCodedError } from '../../src/utils/createCodedError';
 import { createEmitter } from '../../src/utils/createEmitter';
+import { waitForDelay } from './waitForDelay';
 
 export const OUTPUTS = {
   speaker: { type: 'speaker', name: 'Speaker' },
@@ -20,6 +21,7 @@ export function createFakeRouteMonitor() {
     /** True keeps the phone microphone in use when the headset's is selected. */
     ignoresInputSelection: false,
     selectErrorCode: null,
+    selectDelayMs: 0,
   };
   const hardwareListeners = [];
   let systemOutput = OUTPUTS.bluetoothEarphones;
@@ -64,6 +66,7 @@ export function createFakeRouteMonitor() {
       }
       selection = { inputMic, outputRoute };
       emitRouteChanged();
+      await waitForDelay(behavior.selectDelayMs);
       return getRoute();
     },
     async releaseRoute() {

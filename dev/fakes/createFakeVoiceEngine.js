@@ -1,6 +1,7 @@
 import { EARPHONE_OUTPUT_TYPES } from '../../src/constants/audio';
 import { createCodedError } from '../../src/utils/createCodedError';
 import { createEmitter } from '../../src/utils/createEmitter';
+import { waitForDelay } from './waitForDelay';
 
 const ANDROID_TEXT_LENGTH_LIMIT = 4000;
 const FAKE_TRANSLATION_PREFIX = /^\[[\w-]+\] /;
@@ -13,6 +14,7 @@ export function createFakeVoiceEngine({ routeControls }) {
   const emitter = createEmitter(['started', 'finished', 'failed']);
   const behavior = {
     languagesWithoutVoice: [],
+    voicesDelayMs: 0,
     startDelayMs: 100,
     charactersPerSecond: 15,
     /** Event names that are never emitted, such as `['finished']`. */
@@ -71,6 +73,7 @@ export function createFakeVoiceEngine({ routeControls }) {
 
   const voiceEngine = {
     async getVoices(language) {
+      await waitForDelay(behavior.voicesDelayMs);
       if (behavior.languagesWithoutVoice.includes(language)) {
         return [];
       }
