@@ -25,8 +25,13 @@ function scrollToEnd(page, t) {
 
 const scenes = [
   createScene('top'),
+  createScene('privacy', (page, t) =>
+    page.getByText(t('settings.yourDataSummary')).scrollIntoViewIfNeeded(),
+  ),
   createScene('end', scrollToEnd),
-  createScene('denied', scrollToEnd, controls => controls.permissions.setStatuses('denied')),
+  createScene('denied', scrollToEnd, controls =>
+    controls.permissions.setStatuses('denied'),
+  ),
   createSheetScene('language', 'settings.uiLanguage'),
   createSheetScene('appearance', 'settings.appearance'),
   createScene('voice', async (page, t) => {

@@ -1,10 +1,15 @@
 const { chooseLanguage } = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
 
-const GERMAN_TEXT = 'Fährt dieser Zug direkt zum Flughafen, oder muss ich umsteigen?';
-const TEXT_BY_UI_LANGUAGE = { en: 'Where is the station?', es: '¿Dónde está la estación?', nl: 'Waar is het station?' };
-// The tab bar stays behind a phone's keyboard, so these heights include it.
-const KEYBOARD_VIEWPORTS = { small: { width: 320, height: 368 }, large: { width: 390, height: 598 } };
+const GERMAN_TEXT =
+  'Fährt dieser Zug direkt zum Flughafen, oder muss ich umsteigen?';
+const TEXT_BY_UI_LANGUAGE = {
+  en: 'Where is the station?',
+  es: 'Hola, busco el museo.',
+  nl: 'Waar is het station?',
+};
+// The height of each phone's keyboard, less that of the tab bar that it covers.
+const KEYBOARD_HEIGHT_BY_WIDTH = { 320: 200, 390: 246 };
 
 async function typeText(page, t, text) {
   await page.getByLabel(t('translate.inputLabel')).fill(text);
@@ -12,7 +17,9 @@ async function typeText(page, t, text) {
 }
 
 function waitForResult(page, t) {
-  return page.getByRole('checkbox', { name: t('common.save'), disabled: false }).waitFor();
+  return page
+    .getByRole('checkbox', { name: t('common.save'), disabled: false })
+    .waitFor();
 }
 
 async function translateSample(page, t, text = GERMAN_TEXT) {
@@ -60,13 +67,20 @@ const scenes = [
     await page.getByText(t('translate.changeTarget')).waitFor();
   }),
   createMessageScene('download', 'Где вокзал?', 'pair.downloadNeeded'),
-  createMessageScene('unsupported', GERMAN_TEXT, 'pair.unsupported', controls => {
-    controls.translationEngine.behavior.statusByLanguage.de = 'unsupported';
-  }),
+  createMessageScene(
+    'unsupported',
+    GERMAN_TEXT,
+    'pair.unsupported',
+    controls => {
+      controls.translationEngine.behavior.statusByLanguage.de = 'unsupported';
+    },
+  ),
   createMessageScene('failed', GERMAN_TEXT, 'translate.failed', controls => {
     controls.translationEngine.behavior.errorCode = 'failed';
   }),
-  createScene('limit', (page, t) => translateSample(page, t, `${GERMAN_TEXT}\n`.repeat(95))),
+  createScene('limit', (page, t) =>
+    translateSample(page, t, `${GERMAN_TEXT}\n`.repeat(95)),
+  ),
   createActionScene('saved', 'common.save', 'checkbox'),
   createActionScene('copied', 'translate.copy'),
   createActionScene('speaking', 'translate.speak'),
@@ -74,16 +88,22 @@ const scenes = [
   ...['ar', 'th', 'hi', 'ja'].map(language =>
     createScene(`script-${language}`, async (page, t) => {
       await chooseLanguage(page, t, 'languageBar.target', language);
-      await translateSample(page, t, 'Ahora entramos en el Patio de los Leones.');
+      await translateSample(
+        page,
+        t,
+        'Ahora entramos en el Patio de los Leones.',
+      );
     }),
   ),
-  ...Object.entries(KEYBOARD_VIEWPORTS).map(([name, viewport]) =>
-    createScene(`keyboard-${name}`, async (page, t) => {
-      await page.setViewportSize(viewport);
-      await page.getByLabel(t('translate.inputLabel')).fill(GERMAN_TEXT);
-      await waitForResult(page, t);
-    }),
-  ),
+  createScene('keyboard', async (page, t) => {
+    const { width, height } = page.viewportSize();
+    await page.setViewportSize({
+      width,
+      height: height - KEYBOARD_HEIGHT_BY_WIDTH[width],
+    });
+    await page.getByLabel(t('translate.inputLabel')).fill(GERMAN_TEXT);
+    await waitForResult(page, t);
+  }),
 ];
 
 module.exports = { scenes };

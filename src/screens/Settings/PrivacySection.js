@@ -11,6 +11,7 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { Sheet } from '../../components/common/Sheet';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { usePlatform } from '../../context/AppContext';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { usePreference } from './usePreference';
 
 const ICON_BY_TOPIC = {
@@ -27,6 +28,7 @@ export function PrivacySection() {
     'allowOnlineRecognition',
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isNarrow } = useCompactLayout();
   const provider = t(`providers.${vendor}`);
 
   return (
@@ -34,14 +36,14 @@ export function PrivacySection() {
       <SectionTitle>{t('settings.privacy')}</SectionTitle>
       <ListGroup>
         <SwitchRow
-          icon={Cloud}
+          icon={isNarrow ? null : Cloud}
           title={t('consent.allow')}
           description={t('settings.onlineRecognition', { provider })}
           isOn={isOnlineAllowed}
           onChange={setIsOnlineAllowed}
         />
         <ListRow
-          icon={ShieldCheck}
+          icon={isNarrow ? null : ShieldCheck}
           title={t('settings.yourData')}
           description={t('settings.yourDataSummary')}
           onPress={() => setIsSheetOpen(true)}
@@ -56,7 +58,7 @@ export function PrivacySection() {
             {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
               <ListRow
                 key={topic}
-                icon={icon}
+                icon={isNarrow ? null : icon}
                 title={t(`settings.data.${topic}.title`, { context: vendor })}
                 description={t(`settings.data.${topic}.text`, {
                   context: vendor,

@@ -4,19 +4,22 @@ import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { TranslationAttribution } from '../../components/language/TranslationAttribution';
 import { usePalette } from '../../context/PaletteContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { spacing } from '../../theme/metrics';
 import { ResultActions } from './ResultActions';
 
 // Longer text is smaller and follows its actions, which would otherwise be off the screen.
 const LONG_TEXT_LENGTH = 160;
 
-function ResultBody({ phrase, isOutdated }) {
+function ResultBody({ phrase, isOutdated, isCompact }) {
+  const { isShort } = useCompactLayout();
   const isLong = phrase.translatedText.length > LONG_TEXT_LENGTH;
   return (
-    <View style={[styles.body, isLong && styles.reversed]}>
+    <View style={[styles.body, isLong && !isCompact && styles.reversed]}>
       <Text
         selectable
-        variant={isLong ? 'phrase' : 'headline'}
+        variant={isLong || isShort ? 'phrase' : 'headline'}
         color={isOutdated ? 'textSecondary' : 'text'}
         language={phrase.targetLang}
       >
@@ -27,10 +30,11 @@ function ResultBody({ phrase, isOutdated }) {
   );
 }
 
-/** While `isLoading`, `phrase` is the previous result, or null. */
-export function ResultCard({ phrase, targetLang, isLoading }) {
+/** While `isLoading`, `phrase` is the previous result, or null. `isCompact` keeps the text first. */
+export function ResultCard({ phrase, targetLang, isLoading, isCompact }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  useAnnouncement(isLoading ? null : t('translate.ready'));
 
   return (
     <>
@@ -52,7 +56,11 @@ export function ResultCard({ phrase, targetLang, isLoading }) {
           )}
         </View>
         {phrase ? (
-          <ResultBody phrase={phrase} isOutdated={isLoading} />
+          <ResultBody
+            phrase={phrase}
+            isOutdated={isLoading}
+            isCompact={isCompact}
+          />
         ) : (
           <Text variant="caption" color="textSecondary" aria-hidden>
             {t('phrase.translating')}

@@ -1,8 +1,6 @@
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Text } from '../../components/common/Text';
 import { LanguageBar } from '../../components/language/LanguageBar';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -12,6 +10,7 @@ import { useLanguagePicker } from '../../hooks/useLanguagePicker';
 import { useModeSettings } from '../../hooks/useModeSettings';
 import { getSwappedPair } from '../../services/translation/getSwappedPair';
 import { limitTypedText } from '../../services/translation/limitTypedText';
+import { EmptyHint } from './EmptyHint';
 import { InputCard } from './InputCard';
 import { ResultCard } from './ResultCard';
 import { TranslationBanner } from './TranslationBanner';
@@ -82,11 +81,10 @@ export function TranslateView() {
           phrase={phrase}
           targetLang={targetLang}
           isLoading={status === 'translating'}
+          isCompact={layout.isCompact}
         />
       )}
-      {status === 'empty' && !layout.isCompact && (
-        <EmptyState icon={Languages} message={t('translate.emptyMessage')} />
-      )}
+      {status === 'empty' && <EmptyHint isInputFocused={layout.isFocused} />}
       <Text variant="footnote" color="textSecondary" isCentered>
         {t('translate.free')}
       </Text>
