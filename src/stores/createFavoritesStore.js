@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { updateAlphabeticalOrder } from '../services/favorites/alphabeticalOrder';
 import {
   checkFavoriteCount,
   createFavorite,
@@ -42,6 +43,11 @@ export function createFavoritesStore({ database }) {
       },
     });
 
+    function publishFavorites(favorites, changes) {
+      updateAlphabeticalOrder(getState().favorites, favorites, changes);
+      setState({ favorites });
+    }
+
     /** Stores, in one write, those of `candidates` whose content is new. */
     async function addFavorites(candidates) {
       const newByContent = new Map();
@@ -56,14 +62,15 @@ export function createFavoritesStore({ database }) {
       if (newByContent.size === 0) {
         return;
       }
-      const favorites = [...newByContent.values(), ...getState().favorites];
+      const addedFavorites = [...newByContent.values()];
+      const favorites = [...addedFavorites, ...getState().favorites];
       checkFavoriteCount(favorites.length);
       await database.writeValues(valuesByKey);
       newByContent.forEach((favorite, key) => {
         indexFavorite(favorite);
         favoritesByContent.set(key, favorite);
       });
-      setState({ favorites: favorites.sort(compareNewestFirst) });
+      publishFavorites(favorites.sort(compareNewestFirst), { addedFavorites });
     }
 
     return {
@@ -91,9 +98,10 @@ export function createFavoritesStore({ database }) {
           if (favorite) {
             await database.removeValue(FAVORITE_KEY_PREFIX + id);
             favoritesByContent.delete(getContentKey(favorite));
-            setState({
-              favorites: favorites.filter(kept => kept !== favorite),
-            });
+            publishFavorites(
+              favorites.filter(kept => kept !== favorite),
+              { removedFavorite: favorite },
+            );
           }
         }),
 

@@ -44,3 +44,13 @@ it('leaves its input in order', () => {
   searchFavorites(FAVORITES, '', 'alphabetical');
   expect(FAVORITES[0].sourceText).toBe('Zumo');
 });
+
+it.each([
+  [['Kraków', 'Łódź', 'Madryt']],
+  [['Данія', 'Європа', 'Київ']],
+  [['アメリカ', 'いいえ', 'ウール']],
+])('collates %p, whose code units are in another order', texts => {
+  const favorites = texts.map(sourceText => ({ sourceText })).reverse();
+  const sorted = searchFavorites(favorites, '', 'alphabetical');
+  expect(sorted.map(favorite => favorite.sourceText)).toEqual(texts);
+});
