@@ -19,33 +19,44 @@ function loadScenes(sceneFilters) {
   );
   if (matches.length === 0) {
     const names = scenes.map(({ name }) => name).join(', ');
-    throw new Error(`No scene matches --scene=${sceneFilters}. Scenes: ${names}`);
+    throw new Error(
+      `No scene matches --scene=${sceneFilters}. Scenes: ${names}`,
+    );
   }
   return matches;
 }
 
 function listVariants({ themes, sizes, languages, scale }) {
   return languages.flatMap(language =>
-    sizes.flatMap(size => themes.map(theme => ({ theme, size, language, scale }))),
+    sizes.flatMap(size =>
+      themes.map(theme => ({ theme, size, language, scale })),
+    ),
   );
 }
 
 /** Returns the screenshot's record. A failed scene is captured as it stands, with its `error`. */
 async function captureScene(harness, { scene, variant }, outputDirectory) {
   const variantName = `${variant.theme}.${variant.size}.${variant.language}`;
-  const filePath = path.join(outputDirectory, `${scene.name}.${variantName}.png`);
+  const filePath = path.join(
+    outputDirectory,
+    `${scene.name}.${variantName}.png`,
+  );
   const { width } = PHONES[variant.size].viewport;
   const screenshot = { name: scene.name, variantName, filePath, width };
   fs.rmSync(filePath, { force: true });
   try {
-    await runInApp(harness, { ...scene.options, ...variant }, async (page, t) => {
-      try {
-        await scene.run(page, t);
-        await page.waitForTimeout(TRANSITION_DURATION_MS);
-      } finally {
-        await page.screenshot({ path: filePath });
-      }
-    });
+    await runInApp(
+      harness,
+      { ...scene.options, ...variant },
+      async (page, t) => {
+        try {
+          await scene.run(page, t);
+          await page.waitForTimeout(TRANSITION_DURATION_MS);
+        } finally {
+          await page.screenshot({ path: filePath });
+        }
+      },
+    );
     console.log(path.relative('.', filePath));
     return screenshot;
   } catch (error) {
@@ -66,7 +77,11 @@ async function captureScreenshots() {
     const jobIterator = jobs.entries();
     const workers = Array.from({ length: CONCURRENT_PAGE_COUNT }, async () => {
       for (const [index, job] of jobIterator) {
-        screenshots[index] = await captureScene(harness, job, options.outputDirectory);
+        screenshots[index] = await captureScene(
+          harness,
+          job,
+          options.outputDirectory,
+        );
       }
     });
     await Promise.all(workers);

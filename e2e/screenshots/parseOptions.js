@@ -8,7 +8,9 @@ const DEFAULT_OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 function parseChoices(name, value, choices) {
   const values = value === 'all' ? choices : value.split(',');
   if (!values.every(item => choices.includes(item))) {
-    throw new Error(`--${name} must be ${choices.join(', ')} or all, got "${value}"`);
+    throw new Error(
+      `--${name} must be ${choices.join(', ')} or all, got "${value}"`,
+    );
   }
   return values;
 }

@@ -20,12 +20,18 @@ function renderFigure({ name, variantName, filePath, width }) {
 
 /** Composes `screenshots` side by side, and returns the sheets' paths. */
 async function writeContactSheets(browser, screenshots, outputDirectory) {
-  const page = await browser.newPage({ viewport: { width: 1700, height: 950 } });
+  const page = await browser.newPage({
+    viewport: { width: 1700, height: 950 },
+  });
   const sheetPaths = [];
   for (let index = 0; index < screenshots.length; index += PHONES_PER_SHEET) {
     const group = screenshots.slice(index, index + PHONES_PER_SHEET);
     // A sheet is named after its first screenshot, so runs of other scenes keep theirs.
-    const sheetPath = path.join(outputDirectory, 'sheets', path.basename(group[0].filePath));
+    const sheetPath = path.join(
+      outputDirectory,
+      'sheets',
+      path.basename(group[0].filePath),
+    );
     await page.setContent(
       `<style>${SHEET_CSS}</style><main>${group.map(renderFigure).join('')}</main>`,
     );

@@ -1,5 +1,9 @@
 const { createScene } = require('../../support/createScene');
-const { chooseLanguage, showCaption, startAndSpeak } = require('../../support/liveSteps');
+const {
+  chooseLanguage,
+  showCaption,
+  startAndSpeak,
+} = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
 
 const QUESTION = 'Wo kann ich eine Fahrkarte nach Lyon kaufen?';
@@ -8,17 +12,27 @@ const QUESTION = 'Wo kann ich eine Fahrkarte nach Lyon kaufen?';
 async function openConversation(page, t, otherLanguage = 'fr') {
   await pressControl(page, t('modes.conversation'), 'tab');
   await chooseLanguage(page, t, 'conversation.languageLabels.sourceLang', 'de');
-  await chooseLanguage(page, t, 'conversation.languageLabels.targetLang', otherLanguage);
+  await chooseLanguage(
+    page,
+    t,
+    'conversation.languageLabels.targetLang',
+    otherLanguage,
+  );
 }
 
-function createTurnScene(name, { language, text = QUESTION, shownKey, onBeforeLaunch }) {
+function createTurnScene(
+  name,
+  { language, text = QUESTION, shownKey, onBeforeLaunch },
+) {
   return createScene(
     `conversation-${name}`,
     async (page, t) => {
       await openConversation(page, t, language);
       await startAndSpeak(page, t, [text]);
-      const result = shownKey ? page.getByText(t(shownKey), { exact: true }) : page.getByRole('button', { name: t('phrase.replay') });
-await result.first().waitFor();
+      const result = shownKey
+        ? page.getByText(t(shownKey), { exact: true })
+        : page.getByRole('button', { name: t('phrase.replay') });
+      await result.first().waitFor();
     },
     onBeforeLaunch,
   );
@@ -54,7 +68,9 @@ const scenes = [
     },
   }),
   createTurnScene('long-text', { text: `${QUESTION} `.repeat(7) }),
-  ...['ar', 'th', 'hi', 'ja'].map(language => createTurnScene(`script-${language}`, { language })),
+  ...['ar', 'th', 'hi', 'ja'].map(language =>
+    createTurnScene(`script-${language}`, { language }),
+  ),
 ];
 
 module.exports = { scenes };

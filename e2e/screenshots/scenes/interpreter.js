@@ -1,5 +1,11 @@
 const { createScene } = require('../../support/createScene');
-const { chooseLanguage, showCaption, startAndSpeak, startTour, TOUR_LINES } = require('../../support/liveSteps');
+const {
+  chooseLanguage,
+  showCaption,
+  startAndSpeak,
+  startTour,
+  TOUR_LINES,
+} = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
 const { simulateSpeech } = require('../../support/simulateSpeech');
 
@@ -17,7 +23,10 @@ function createScriptScene(language) {
     async (page, t) => {
       await chooseLanguage(page, t, 'languageBar.target', language);
       await chooseLanguage(page, t, 'languageBar.source', 'fr');
-      await startAndSpeak(page, t, ['Où puis-je acheter un billet pour Lyon ?', 'Au distributeur à côté de l’entrée.']);
+      await startAndSpeak(page, t, [
+        'Où puis-je acheter un billet pour Lyon ?',
+        'Au distributeur à côté de l’entrée.',
+      ]);
     },
     fastVoice,
   );
@@ -35,7 +44,10 @@ const scenes = [
     'interpreter-listening',
     async (page, t) => {
       await startTour(page, t, TOUR_LINES);
-      await showCaption(page, 'El agua baja de las montañas y mantiene frescas');
+      await showCaption(
+        page,
+        'El agua baja de las montañas y mantiene frescas',
+      );
     },
     fastVoice,
   ),
@@ -43,7 +55,9 @@ const scenes = [
     'interpreter-paused-failed-phrase',
     async (page, t) => {
       await startTour(page, t, TOUR_LINES.slice(0, 2));
-      await page.evaluate("controls.translationEngine.behavior.errorCode = 'failed'");
+      await page.evaluate(
+        "controls.translationEngine.behavior.errorCode = 'failed'",
+      );
       await simulateSpeech(page, TOUR_LINES[2]);
       await pressControl(page, t('session.pause'));
     },
@@ -62,7 +76,9 @@ const scenes = [
     await startAndSpeak(page, t, []);
     await page.waitForTimeout(1000);
     await page.evaluate('controls.samplePlayer.playNoise()');
-    await page.getByText(t('session.unrecognizedSound')).waitFor({ timeout: 30000 });
+    await page
+      .getByText(t('session.unrecognizedSound'))
+      .waitFor({ timeout: 30000 });
   }),
   ...['ar', 'th', 'hi', 'ja'].map(createScriptScene),
 ];

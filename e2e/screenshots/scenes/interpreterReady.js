@@ -40,7 +40,9 @@ const scenes = [
   createScene('ready-microphone-sheet', (page, t) =>
     pressControl(page, new RegExp(`^${t('audio.microphone')}`)),
   ),
-  createScene('ready-setup-sheet', (page, t) => pressControl(page, t('header.noSetup'))),
+  createScene('ready-setup-sheet', (page, t) =>
+    pressControl(page, t('header.noSetup')),
+  ),
   createScene('ready-other-session', async (page, t) => {
     await startAndSpeak(page, t, []);
     await pressControl(page, t('modes.conversation'), 'tab');

@@ -1,10 +1,13 @@
 const { createScene } = require('../../support/createScene');
 const { chooseLanguage, openPicker } = require('../../support/liveSteps');
 
-const chooseRussian = (page, t) => chooseLanguage(page, t, 'languageBar.source', 'ru');
+const chooseRussian = (page, t) =>
+  chooseLanguage(page, t, 'languageBar.source', 'ru');
 
 const scenes = [
-  createScene('picker-statuses', (page, t) => openPicker(page, t, 'languageBar.source')),
+  createScene('picker-statuses', (page, t) =>
+    openPicker(page, t, 'languageBar.source'),
+  ),
   createScene('picker-downloading', chooseRussian, ({ translationEngine }) => {
     translationEngine.behavior.downloadDelayMs = Infinity;
   }),

@@ -8,7 +8,12 @@ function fastVoice({ voiceEngine }) {
 }
 
 async function reviewLongSession(page, t) {
-  await startTour(page, t, [...TOUR_LINES, ...TOUR_LINES, ...TOUR_LINES, ...TOUR_LINES]);
+  await startTour(page, t, [
+    ...TOUR_LINES,
+    ...TOUR_LINES,
+    ...TOUR_LINES,
+    ...TOUR_LINES,
+  ]);
   await pressControl(page, t('common.stop'));
   await page.getByRole('searchbox').waitFor();
 }
@@ -28,9 +33,13 @@ const scenes = [
     'review-route-lost',
     async (page, t) => {
       await startTour(page, t, TOUR_LINES.slice(0, 1));
-      await page.evaluate("controls.translationEngine.behavior.errorCode = 'failed'");
+      await page.evaluate(
+        "controls.translationEngine.behavior.errorCode = 'failed'",
+      );
       await simulateSpeech(page, TOUR_LINES[1]);
-      await page.evaluate("controls.routeMonitor.setOutput({ type: 'speaker', name: 'Speaker' })");
+      await page.evaluate(
+        "controls.routeMonitor.setOutput({ type: 'speaker', name: 'Speaker' })",
+      );
     },
     fastVoice,
   ),
