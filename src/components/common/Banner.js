@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTone } from '../../hooks/useTone';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
@@ -16,10 +17,14 @@ export function Banner({
   style,
 }) {
   const { color, colorName, backgroundColor } = useTone(tone);
+  const palette = usePalette();
+  // The primary tint alone is too close to the screen's background.
+  const borderColor =
+    tone === 'primary' ? palette.primaryBorder : backgroundColor;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.banner, { backgroundColor }, style]}>
+    <View style={[styles.banner, { backgroundColor, borderColor }, style]}>
       <View style={styles.status}>
         <View aria-hidden>
           {isBusy ? (
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: 14,
     borderRadius: radius.field,
+    borderWidth: 1,
   },
   // The action moves to its own line when it leaves the message less than flexBasis.
   status: {

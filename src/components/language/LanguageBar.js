@@ -9,8 +9,9 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { LanguageButton } from './LanguageButton';
 
-// A longer word does not fit beside an avatar in half of the bar.
-const LONG_WORD = /\S{11}/;
+// The name lengths that fit beside avatars at 360 pt: both in the bar, and one in half of it.
+const MAX_PAIR_LENGTH_WITH_AVATARS = 16;
+const MAX_HALF_WIDTH_NAME_LENGTH = 7;
 
 /** `onChange` receives the changed languages. `onSwap` replaces the plain exchange of the two. */
 export function LanguageBar({
@@ -28,11 +29,13 @@ export function LanguageBar({
     targetLang,
     onChange,
   });
+  const [sourceLength, targetLength] = [sourceLang, targetLang].map(
+    code => t(`languages.${code}`).length,
+  );
   const hasAvatars =
-    !isNarrow &&
-    ![sourceLang, targetLang].some(code =>
-      LONG_WORD.test(t(`languages.${code}`)),
-    );
+    !isNarrow && sourceLength + targetLength <= MAX_PAIR_LENGTH_WITH_AVATARS;
+  const isSwapCentered =
+    Math.max(sourceLength, targetLength) <= MAX_HALF_WIDTH_NAME_LENGTH;
 
   function swapLanguages() {
     onChange({ sourceLang: targetLang, targetLang: sourceLang });
@@ -46,7 +49,7 @@ export function LanguageBar({
         tone="primary"
         hasAvatar={hasAvatars}
         onPress={() => openPicker('sourceLang')}
-        style={[styles.side, !isNarrow && styles.equalWidth]}
+        style={[styles.side, isSwapCentered && styles.equalWidth]}
       />
       <IconButton
         icon={ArrowLeftRight}
@@ -62,7 +65,11 @@ export function LanguageBar({
         tone="accent"
         hasAvatar={hasAvatars}
         onPress={() => openPicker('targetLang')}
-        style={[styles.side, styles.target, !isNarrow && styles.equalWidth]}
+        style={[
+          styles.side,
+          styles.target,
+          isSwapCentered && styles.equalWidth,
+        ]}
       />
     </Card>
   );
