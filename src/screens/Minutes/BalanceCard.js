@@ -45,7 +45,7 @@ export function BalanceCard() {
           hasTabularDigits
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          {isLoaded ? formatDuration(balanceSeconds) : '––:––'}
+          {isLoaded ? formatDuration(balanceSeconds) : '--:--'}
         </Text>
       </View>
       <Text variant="secondary" color="textSecondary">

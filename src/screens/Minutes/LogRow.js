@@ -7,6 +7,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Text } from '../../components/common/Text';
 import { formatDateTime } from '../../i18n/formatDate';
 import { ICON_BY_MODE } from '../../navigation/tabs';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDuration } from '../../utils/formatDuration';
 
 const ICON_BY_CREDIT_KIND = { starter: Gift, purchase: ShoppingBag };
@@ -46,6 +47,7 @@ function LogRowContent({
           <Text
             variant="label"
             color={isUsage ? 'text' : 'success'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             hasTabularDigits
           >
             {formatAmount(t, seconds)}

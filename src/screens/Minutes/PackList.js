@@ -10,6 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { PACK_SECONDS_BY_PRODUCT_ID } from '../../constants/minutes';
 import { useAppStore, useStores } from '../../context/AppContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 
 // Until the store answers, the packs are listed without prices, so that nothing moves afterwards.
@@ -23,6 +24,7 @@ const UNPRICED_PACKS = Object.entries(PACK_SECONDS_BY_PRODUCT_ID).map(
 function PackRow({ pack: { id, seconds, price } }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { isNarrow } = useCompactLayout();
   const buyPack = useAppStore('minutes', state => state.buyPack);
   const purchase = useAppStore('minutes', state => state.purchase);
   const isLedgerReady = useAppStore(
@@ -35,7 +37,7 @@ function PackRow({ pack: { id, seconds, price } }) {
 
   return (
     <ListRow
-      icon={Timer}
+      icon={isNarrow ? null : Timer}
       title={t('minutes.pack', { minutes })}
       trailing={
         price ? (
@@ -89,5 +91,5 @@ export function PackList() {
 }
 
 const styles = StyleSheet.create({
-  price: { minWidth: 84, minHeight: MIN_TOUCH_SIZE },
+  price: { minWidth: 84, maxWidth: '55%', minHeight: MIN_TOUCH_SIZE },
 });

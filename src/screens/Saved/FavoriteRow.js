@@ -1,6 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
@@ -29,6 +29,8 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
     language: targetLang,
     mode: 'translate',
   });
+  // A pointer that drags the card stays inside it, so its release also counts as a press.
+  const isSwipeRef = useRef(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong =
     Math.max(sourceText.length, translatedText.length) >
@@ -51,14 +53,23 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
   }
 
   return (
-    <SwipeToDelete openRowRef={openRowRef} onDelete={deleteWithUndo}>
+    <SwipeToDelete
+      openRowRef={openRowRef}
+      onSwipeStart={() => {
+        isSwipeRef.current = true;
+      }}
+      onDelete={deleteWithUndo}
+    >
       <Card isTinted={isPlaying} style={styles.card}>
         {/* Not one accessible element, so that a screen reader reads each text in its language. */}
         <PressableArea
           role="none"
           accessible={false}
           focusable={false}
-          onPress={togglePlayback}
+          onPressIn={() => {
+            isSwipeRef.current = false;
+          }}
+          onPress={() => !isSwipeRef.current && togglePlayback()}
           style={styles.content}
         >
           <View style={styles.texts}>

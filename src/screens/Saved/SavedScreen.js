@@ -1,6 +1,9 @@
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useAppStore } from '../../context/AppContext';
 import { usePalette } from '../../context/PaletteContext';
@@ -36,7 +39,12 @@ export function SavedScreen() {
           style={styles.indicator}
         />
       )}
-      {/* After a failed load, TabScreen shows the error, and an empty state would be untrue. */}
+      {/* TabScreen shows the cause, with Retry. */}
+      {loadStatus === 'failed' && (
+        <ScrollContent>
+          <EmptyState icon={FolderLock} message={t('saved.unavailable')} />
+        </ScrollContent>
+      )}
       {loadStatus === 'ready' && <Segment />}
     </TabScreen>
   );

@@ -28,7 +28,7 @@ export function SegmentTabs({ selectedSegment, onSelect }) {
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="label"
-                color={isSelected ? 'text' : 'textSecondary'}
+                color={isSelected ? 'primary' : 'textSecondary'}
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 isCentered
               >

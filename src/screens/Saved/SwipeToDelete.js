@@ -39,7 +39,12 @@ function DeleteAction({ progress, isOpen, onPress }) {
 }
 
 /** Reveals Delete on a left swipe. The rows of a list share `openRowRef`, so that one is open at most. */
-export function SwipeToDelete({ openRowRef, onDelete, children }) {
+export function SwipeToDelete({
+  openRowRef,
+  onSwipeStart,
+  onDelete,
+  children,
+}) {
   const rowRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -58,6 +63,7 @@ export function SwipeToDelete({ openRowRef, onDelete, children }) {
       renderRightActions={progress => (
         <DeleteAction progress={progress} isOpen={isOpen} onPress={onDelete} />
       )}
+      onSwipeableOpenStartDrag={onSwipeStart}
       onSwipeableWillOpen={handleOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={styles.content}

@@ -10,7 +10,7 @@ import { radius, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { FieldError } from './FieldError';
 
-/** Has no `maxLength`, which counts code units and would cut a pasted name without a word. */
+/** Has no `maxLength`, which counts code units and would silently truncate a pasted name. */
 export function NameField({ name, errorCode, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
