@@ -1,6 +1,9 @@
 const { pressControl } = require('../../support/pressControl');
 const { openMinutes } = require('../../support/savedSteps');
-const { createLedgerValues, relaunchWithData } = require('../../support/storedData');
+const {
+  createLedgerValues,
+  relaunchWithData,
+} = require('../../support/storedData');
 
 /** Returns a history of a purchase and three sessions that leaves `balanceSeconds`. */
 function createHistory(balanceSeconds) {
@@ -26,7 +29,11 @@ function createBalanceScene(name, balanceSeconds, run = openMinutes) {
 }
 
 function createLaunchScene(name, onBeforeLaunch) {
-  return { name: `minutes-${name}`, options: { onBeforeLaunch }, run: openMinutes };
+  return {
+    name: `minutes-${name}`,
+    options: { onBeforeLaunch },
+    run: openMinutes,
+  };
 }
 
 /** `script` runs in the page before the smallest pack is bought. */
@@ -36,7 +43,10 @@ function createPurchaseScene(name, script) {
     async run(page, t) {
       await openMinutes(page, t);
       await page.evaluate(script);
-      await pressControl(page, t('minutes.buyLabel', { minutes: 60, price: '$2.99' }));
+      await pressControl(
+        page,
+        t('minutes.buyLabel', { minutes: 60, price: '$2.99' }),
+      );
     },
   };
 }
@@ -58,11 +68,23 @@ const scenes = [
   createLaunchScene('unreadable', controls => {
     controls.storage.behavior.failingReads = ['ledger'];
   }),
-  createPurchaseScene('buying', 'controls.billing.behavior.purchaseDelayMs = Infinity'),
-  createPurchaseScene('pending', 'controls.billing.behavior.outcome = "pending"'),
-  createPurchaseScene('credited', 'controls.billing.behavior.outcome = "purchased"'),
+  createPurchaseScene(
+    'buying',
+    'controls.billing.behavior.purchaseDelayMs = Infinity',
+  ),
+  createPurchaseScene(
+    'pending',
+    'controls.billing.behavior.outcome = "pending"',
+  ),
+  createPurchaseScene(
+    'credited',
+    'controls.billing.behavior.outcome = "purchased"',
+  ),
   createPurchaseScene('failed', 'controls.billing.behavior.outcome = "failed"'),
-  createPurchaseScene('credit-failed', 'controls.storage.behavior.failingWrites = ["ledger"]'),
+  createPurchaseScene(
+    'credit-failed',
+    'controls.storage.behavior.failingWrites = ["ledger"]',
+  ),
 ];
 
 module.exports = { scenes };

@@ -1,13 +1,22 @@
 const { pressControl } = require('../../support/pressControl');
 const { openSetups, swipeLeft } = require('../../support/savedSteps');
-const { createFavoriteValues, createSetupValues, relaunchWithData } = require('../../support/storedData');
+const {
+  createFavoriteValues,
+  createSetupValues,
+  relaunchWithData,
+} = require('../../support/storedData');
 
 const SWIPED_TEXT = 'Où est la pharmacie la plus proche ?';
 const LONG_NAME = 'Wednesday morning architecture lecture B';
 const FAVORITES = [
   ['en', 'es', 'I am allergic to nuts.', 'Soy alérgica a los frutos secos.'],
   ['en', 'fr', 'Where is the nearest pharmacy?', SWIPED_TEXT],
-  ['es', 'en', 'Doce leones de mármol sostienen la fuente.', 'Twelve marble lions hold up the fountain.'],
+  [
+    'es',
+    'en',
+    'Doce leones de mármol sostienen la fuente.',
+    'Twelve marble lions hold up the fountain.',
+  ],
   ['en', 'nl', 'Can I have the bill?', 'Mag ik de rekening?'],
 ];
 const SCRIPT_FAVORITES = [
@@ -24,7 +33,13 @@ const LONG_FAVORITE = [
 ];
 const SETUPS = [
   { name: LONG_NAME, sourceLang: 'de', speed: 1.25 },
-  { name: 'Market', mode: 'conversation', sourceLang: 'en', targetLang: 'th', outputRoute: 'speaker' },
+  {
+    name: 'Market',
+    mode: 'conversation',
+    sourceLang: 'en',
+    targetLang: 'th',
+    outputRoute: 'speaker',
+  },
   { name: 'Menus', mode: 'translate', sourceLang: 'detect' },
 ];
 
@@ -32,7 +47,9 @@ function createFavoritesScene(name, favorites, run) {
   return {
     name: `saved-${name}`,
     async run(page, t) {
-      await relaunchWithData(page, { userData: createFavoriteValues(favorites) });
+      await relaunchWithData(page, {
+        userData: createFavoriteValues(favorites),
+      });
       await pressControl(page, t('tabs.saved'), 'tab');
       await run?.(page, t);
     },
@@ -55,7 +72,9 @@ const openMenu = (page, t) => pressControl(page, t('saved.menu'));
 const scenes = [
   createFavoritesScene('favorites', FAVORITES),
   createFavoritesScene('scripts', SCRIPT_FAVORITES),
-  createFavoritesScene('swipe', FAVORITES, page => swipeLeft(page, SWIPED_TEXT)),
+  createFavoritesScene('swipe', FAVORITES, page =>
+    swipeLeft(page, SWIPED_TEXT),
+  ),
   createFavoritesScene('undo', FAVORITES, async (page, t) => {
     await swipeLeft(page, SWIPED_TEXT);
     await pressControl(page, t('common.delete'));

@@ -1,6 +1,9 @@
 const { pressControl } = require('../../support/pressControl');
 const { choosePickerValue, openSetups } = require('../../support/savedSteps');
-const { createSetupValues, relaunchWithData } = require('../../support/storedData');
+const {
+  createSetupValues,
+  relaunchWithData,
+} = require('../../support/storedData');
 
 const LECTURE = {
   name: 'Lecture',
@@ -47,7 +50,9 @@ const scenes = [
   createNewScene('translate', (page, t) =>
     choosePickerValue(page, t('setupEditor.mode'), 'translate'),
   ),
-  createNewScene('name-required', (page, t) => pressControl(page, t('setupEditor.save'))),
+  createNewScene('name-required', (page, t) =>
+    pressControl(page, t('setupEditor.save')),
+  ),
   createNewScene('name-too-long', (page, t) =>
     typeName(page, t, 'Wednesday morning architecture lecture in hall B'),
   ),
@@ -57,13 +62,17 @@ const scenes = [
     voiceId: 'en.removed',
   }),
   createEditScene('unsupported', { sourceLang: 'id' }),
-  createEditScene('voice', {}, (page, t) => pressControl(page, new RegExp(`^${t('voice.title')},`))),
+  createEditScene('voice', {}, (page, t) =>
+    pressControl(page, new RegExp(`^${t('voice.title')},`)),
+  ),
   createNewScene('discard', async (page, t) => {
     await typeName(page, t, 'Lecture');
     await pressControl(page, t('common.close'));
   }),
   createEditScene('write-failed', {}, async (page, t) => {
-    await page.evaluate('controls.storage.behavior.failingWrites = ["userData"]');
+    await page.evaluate(
+      'controls.storage.behavior.failingWrites = ["userData"]',
+    );
     await pressControl(page, t('setupEditor.save'));
   }),
 ];
