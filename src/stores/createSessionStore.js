@@ -77,6 +77,7 @@ export function createSessionStore(platform, stores, playbackQueue) {
     function openSession(mode) {
       const getPreferences = stores.preferences.getState;
       const getMinutes = stores.minutes.getState;
+      // Speech requested while starting must end before the microphone opens.
       playbackQueue.clearQueue();
       activeSession = createLiveSession({
         mode,
@@ -112,6 +113,8 @@ export function createSessionStore(platform, stores, playbackQueue) {
       const { state, stopReason } = get();
       const { sourceLang, targetLang } = stores.preferences.getState()[mode];
       const languages = { sourceLang, targetLang, turnLang: sourceLang };
+      // Speech from before the start is not restricted to earphones.
+      playbackQueue.clearQueue();
       set({ ...languages, mode, state: 'starting', stopReason: null });
       await releasePromise;
       await prepareSessionStart(platform, stores, { mode, isCancelled });

@@ -44,73 +44,103 @@ const SETTING_CHANGES = [
   ['conversation', { outputRoute: 'speaker' }],
 ];
 
-function createStepArbitrary(modeArbitrary) {
+// The time until the next step. With null, not even a promise resolves.
+const DELAYS_MS = [0, null, 100, 400, 1000, 2000, 3500, 6000];
+
+function defineStep(type, fields) {
+  return fc.record(
+    {
+      type: fc.constant(type),
+      delayMs: fc.constantFrom(...DELAYS_MS),
+      ...fields,
+    },
+    { noNullPrototype: true },
+  );
+}
+
+function createStepsArbitrary(mode) {
   const value = fc.boolean();
   const phraseIndex = fc.nat(3);
-  const defineStep = (weight, type, fields) => ({
-    weight,
-    arbitrary: fc.record(
-      {
-        type: fc.constant(type),
-        ...fields,
-        // The time until the next step. With null, not even a promise resolves.
-        delayMs: fc.constantFrom(0, null, 100, 400, 1000, 2000, 3500, 6000),
-      },
-      { noNullPrototype: true },
-    ),
+  const speakWords = defineStep('speakWords', {
+    wordCount: fc.integer({ min: 1, max: 6 }),
+    translationDelayMs: fc.constantFrom(100, 0, 100, 900, 4000, HANG_MS),
   });
-
-  return fc.oneof(
-    defineStep(40, 'speakWords', {
-      wordCount: fc.integer({ min: 1, max: 6 }),
-      translationDelayMs: fc.constantFrom(100, 0, 100, 900, 4000, HANG_MS),
-    }),
-    defineStep(22, 'startSession', {
-      mode: modeArbitrary,
-      keepsPhrases: value,
-    }),
-    defineStep(3, 'stopSession'),
-    defineStep(1, 'discardSession'),
-    defineStep(2, 'setPaused', { value }),
-    defineStep(2, 'setMuted', { value }),
-    defineStep(4, 'selectTurn', {
-      side: fc.constantFrom('sourceLang', 'targetLang'),
-    }),
-    defineStep(2, 'finishTurn'),
-    defineStep(1, 'skipToLive'),
-    defineStep(4, 'replayPhrase', { phraseIndex }),
-    defineStep(3, 'speakTypedText'),
-    defineStep(2, 'setConsent', { value }),
-    defineStep(2, 'updateSettings', {
-      change: fc.constantFrom(...SETTING_CHANGES),
-    }),
-    defineStep(1, 'applySetup', {
-      mode: modeArbitrary,
-      sourceLang: fc.constantFrom('es', 'pl'),
-    }),
-    defineStep(2, 'savePhrase', { phraseIndex }),
-    defineStep(1, 'exportData'),
-    defineStep(1, 'deleteAllData'),
-    defineStep(3, 'buyPack', {
-      outcome: fc.constantFrom('purchased', 'pending', 'cancelled', 'failed'),
-    }),
-    defineStep(1, 'approvePurchases'),
-    defineStep(1, 'replayTransaction'),
-    defineStep(5, 'setOutput', {
-      outputName: fc.constantFrom(...Object.keys(OUTPUTS)),
-    }),
-    defineStep(1, 'emitInterruption'),
-    defineStep(1, 'leaveApp'),
-    defineStep(1, 'setNetwork', { value }),
-    defineStep(1, 'emitRecognizerError'),
-    defineStep(2, 'emitLateVoiceEvent', {
-      eventName: fc.constantFrom('started', 'finished', 'failed'),
-    }),
-    defineStep(10, 'injectFault', { fault: fc.constantFrom(...FAULTS) }),
-    defineStep(4, 'clearFaults'),
-    defineStep(1, 'relaunchApp'),
-    defineStep(1, 'killAtNextWrite', { value }),
+  const speakWholePhrase = defineStep('speakWords', {
+    wordCount: fc.integer({ min: 2, max: 3 }),
+    translationDelayMs: fc.constantFrom(100, 4000),
+    delayMs: fc.constantFrom(1600, 3000),
+  });
+  const startSession = defineStep('startSession', {
+    mode,
+    keepsPhrases: value,
+  });
+  const stopSession = defineStep('stopSession');
+  const clearFaults = defineStep('clearFaults');
+  const injectFault = defineStep('injectFault', {
+    fault: fc.constantFrom(...FAULTS),
+  });
+  const setOutput = defineStep('setOutput', {
+    outputName: fc.constantFrom(...Object.keys(OUTPUTS)),
+  });
+  const requestPlayback = fc.oneof(
+    defineStep('replayPhrase', { phraseIndex }),
+    defineStep('speakTypedText'),
   );
+  const side = fc.constantFrom('sourceLang', 'targetLang');
+  const change = fc.constantFrom(...SETTING_CHANGES);
+  const sourceLang = fc.constantFrom('es', 'pl');
+  const outcome = fc.constantFrom(
+    'purchased',
+    'pending',
+    'cancelled',
+    'failed',
+  );
+  const eventName = fc.constantFrom('started', 'finished', 'failed');
+
+  // Each row is a weight and consecutive steps.
+  const rows = [
+    [30, speakWords],
+    [22, startSession],
+    [3, stopSession],
+    [1, defineStep('discardSession')],
+    [2, defineStep('setPaused', { value })],
+    [2, defineStep('setMuted', { value })],
+    [4, defineStep('selectTurn', { side })],
+    [2, defineStep('finishTurn')],
+    [1, defineStep('skipToLive')],
+    [7, requestPlayback],
+    [2, defineStep('setConsent', { value })],
+    [3, defineStep('updateSettings', { change })],
+    [1, defineStep('applySetup', { mode, sourceLang })],
+    [2, defineStep('savePhrase', { phraseIndex })],
+    [1, defineStep('exportData')],
+    [1, defineStep('deleteAllData')],
+    [4, defineStep('buyPack', { outcome })],
+    [1, defineStep('approvePurchases')],
+    [1, defineStep('replayTransaction')],
+    [5, setOutput],
+    [1, defineStep('emitInterruption')],
+    [1, defineStep('leaveApp')],
+    [1, defineStep('setNetwork', { value })],
+    [1, defineStep('emitRecognizerError')],
+    [2, defineStep('emitLateVoiceEvent', { eventName })],
+    [10, injectFault],
+    [4, clearFaults],
+    [1, defineStep('relaunchApp')],
+    [1, defineStep('killAtNextWrite', { value })],
+    // Independent steps seldom reach a backlog, playback in Review or a disturbed start.
+    [5, ...Array(5).fill(speakWholePhrase)],
+    [3, speakWholePhrase, stopSession, requestPlayback, setOutput],
+    [3, stopSession, injectFault, requestPlayback, startSession, setOutput],
+    [3, clearFaults, setOutput, startSession],
+  ];
+  const groups = rows.map(([weight, ...steps]) => ({
+    weight,
+    arbitrary: fc.tuple(...steps),
+  }));
+  return fc
+    .array(fc.oneof(...groups), { maxLength: 50, size: 'max' })
+    .map(stepGroups => stepGroups.flat());
 }
 
 /** Returns the arbitrary of a phone's initial state and the steps that follow, in `modes`. */
@@ -124,10 +154,7 @@ export function createSequenceArbitrary(modes) {
       sourceLang: fc.constantFrom('es', 'fr', 'pl'),
       isScreenReaderEnabled: fc.constantFrom(false, false, false, true),
       dialogBackgroundMs: fc.constantFrom(0, 300),
-      steps: fc.array(createStepArbitrary(modeArbitrary), {
-        maxLength: 60,
-        size: 'max',
-      }),
+      steps: createStepsArbitrary(modeArbitrary),
     },
     { noNullPrototype: true },
   );

@@ -1,4 +1,8 @@
 import {
+  getCandidateModels,
+  summarizeModels,
+} from '../../src/services/languages/requiredModels';
+import {
   readPairSummary,
   readRequiredModels,
 } from '../../src/stores/readStartBlocker';
@@ -81,6 +85,25 @@ describe('pair checks', () => {
     expect(app.getBlocker('interpreter')).toBe('checkFailed');
   });
 });
+
+it.each([
+  ['interpreter', 'sourceLang', 'onlineOnly'],
+  ['interpreter', 'targetLang', 'ready'],
+  ['conversation', 'targetLang', 'onlineOnly'],
+  ['translate', 'sourceLang', 'ready'],
+])(
+  'gives Polish in the picker of %s, as %s, the status %s',
+  async (mode, side, expectedStatus) => {
+    const app = await launchStores();
+    const pair = { ...app.getPreferences()[mode], mode };
+    const models = getCandidateModels(pair, side, 'pl');
+    await app.getLanguages().checkModels(models);
+    const { stateByModelKey } = app.getLanguages();
+    expect(summarizeModels(models, stateByModelKey).status).toBe(
+      expectedStatus,
+    );
+  },
+);
 
 describe('a failed download', () => {
   it.each([

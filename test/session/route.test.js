@@ -2,8 +2,10 @@ import { OUTPUTS } from '../../dev/fakes/createFakeRouteMonitor';
 import {
   advanceTime,
   advanceUntil,
+  continueSession,
   ENGINE_TIMEOUT_MS,
   launchStores,
+  playTypedText,
   queuePhrases,
   replayPhrase,
   SPANISH_TEXTS,
@@ -88,6 +90,16 @@ describe('Interpreter', () => {
       expect(app.getSpokenTexts()).toHaveLength(1);
     },
   );
+
+  it('does not move earlier typed text to the loudspeaker while Continue starts', async () => {
+    const app = await startInterpreter();
+    await stopSession(app);
+    app.controls.permissions.behavior.statusDelayMs = 2000;
+    playTypedText(app);
+    await continueSession(app);
+    app.controls.routeMonitor.setOutput(OUTPUTS.speaker);
+    expect(app.getUtterance()).toBeNull();
+  });
 
   it('refuses a replay without earphones', async () => {
     const app = await startInterpreter();
