@@ -1,6 +1,6 @@
-import en from './locales/en';
-import es from './locales/es';
-import nl from './locales/nl';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import nl from './locales/nl.json';
 
 export const resources = {
   en: { translation: en },

@@ -10,7 +10,7 @@ import { Text } from './Text';
 const ENTERING = FadeInDown.duration(MOTION_DURATION_MS);
 
 /** Shows the current toast at the bottom of its parent, on the focused screen only. */
-export function Toast() {
+export function Toast({ bottomInset }) {
   const styles = useStyles(createStyles);
   const toast = useCurrentToast();
   const showToast = useShowToast();
@@ -25,7 +25,10 @@ export function Toast() {
   }
 
   return (
-    <Animated.View entering={ENTERING} style={styles.toast}>
+    <Animated.View
+      entering={ENTERING}
+      style={[styles.toast, { marginBottom: bottomInset }]}
+    >
       <Text variant="label" color="background" style={styles.message}>
         {toast.message}
       </Text>

@@ -2,19 +2,24 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { Toast } from '../common/Toast';
 
-/** Keeps a screen's content, toast and `footer` between `header` and the keyboard. */
+/**
+ * Keeps a screen's content, toast and `footer` between `header` and the keyboard.
+ * Without a footer the content scrolls under the home bar, and pads its own end.
+ */
 export function ScreenFrame({ header, footer, bottomInset = 0, children }) {
   return (
     // Android is edge-to-edge and does not resize the window, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {header}
-      <View style={[styles.fill, { marginBottom: bottomInset }]}>
-        <View style={styles.fill}>
-          {children}
-          <Toast />
-        </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={styles.fill}>
+        {children}
+        <Toast bottomInset={footer ? 0 : bottomInset} />
       </View>
+      {footer && (
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

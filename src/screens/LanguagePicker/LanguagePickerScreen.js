@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSegment } from '../../components/common/CardSegment';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SearchField } from '../../components/common/SearchField';
@@ -16,6 +17,7 @@ import { LanguageRow } from './LanguageRow';
 
 export function LanguagePickerScreen({ navigation }) {
   const { t, i18n } = useTranslation();
+  const insets = useSafeAreaInsets();
   const stores = useStores();
   const request = useAppStore('languages', state => state.pickerRequest);
   const { mode, side } = request;
@@ -88,7 +90,10 @@ export function LanguagePickerScreen({ navigation }) {
         initialNumToRender={languages.length}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[
+          styles.list,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
         ListEmptyComponent={
           <EmptyState icon={Search} message={t('picker.noMatch')} />
         }
@@ -127,6 +132,5 @@ const styles = StyleSheet.create({
   list: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
   },
 });

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useAppStore, useStores } from '../../context/AppContext';
@@ -44,6 +45,7 @@ function LogStatus() {
 /** The paged usage log. `children` scroll with it, above its title. */
 export function LogList({ children }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const today = useToday();
   const { loadLog, loadMoreLogRows } = useStores().minutes.getState();
   const rows = useAppStore('minutes', state => state.logRows);
@@ -62,7 +64,10 @@ export function LogList({ children }) {
     <FlatList
       data={rows}
       onEndReached={loadMoreLogRows}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.md },
+      ]}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
@@ -88,7 +93,7 @@ export function LogList({ children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   header: { gap: spacing.md, marginBottom: spacing.md },
   status: { marginTop: spacing.md },
 });

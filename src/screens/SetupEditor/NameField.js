@@ -5,7 +5,7 @@ import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
 import { MAX_SETUP_NAME_LENGTH } from '../../constants/limits';
 import { useStyles } from '../../hooks/useStyles';
-import { countCharacters } from '../../services/setups/countCharacters';
+import { splitCharacters } from '../../utils/splitCharacters';
 import { radius, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { FieldError } from './FieldError';
@@ -43,7 +43,7 @@ export function NameField({ name, errorCode, onChange }) {
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           hasTabularDigits
         >
-          {`${countCharacters(name.trim())} / ${MAX_SETUP_NAME_LENGTH}`}
+          {`${splitCharacters(name.trim()).length} / ${MAX_SETUP_NAME_LENGTH}`}
         </Text>
       </View>
       {errorCode && (

@@ -7,7 +7,7 @@ import { Text } from '../../components/common/Text';
 import { MAX_TEXT_LENGTH } from '../../constants/limits';
 import { usePlatform } from '../../context/AppContext';
 import { useShowToast } from '../../context/ToastContext';
-import { splitCharacters } from '../../services/translation/splitCharacters';
+import { splitCharacters } from '../../utils/splitCharacters';
 import { appendText } from '../../services/translation/typedText';
 
 /** The Paste button and the character count. */

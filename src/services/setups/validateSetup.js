@@ -4,7 +4,7 @@ import {
   SETTING_FIELDS_BY_MODE,
   SETTING_VALIDATORS,
 } from '../preferences/modeSettings';
-import { countCharacters } from './countCharacters';
+import { splitCharacters } from '../../utils/splitCharacters';
 
 // One character can carry any number of marks; the longest emoji has 15 code units.
 const MAX_NAME_CODE_UNITS = MAX_SETUP_NAME_LENGTH * 16;
@@ -17,7 +17,7 @@ function getNameErrorCode(name) {
   const trimmedName = name.trim();
   const isTooLong =
     trimmedName.length > MAX_NAME_CODE_UNITS ||
-    countCharacters(trimmedName) > MAX_SETUP_NAME_LENGTH;
+    splitCharacters(trimmedName).length > MAX_SETUP_NAME_LENGTH;
   return isTooLong ? 'tooLong' : null;
 }
 

@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '../../constants/limits';
-import { splitCharacters } from './splitCharacters';
+import { splitCharacters } from '../../utils/splitCharacters';
 
 /** An edit with more UTF-16 code units than this is refused without being read. */
 export const MAX_EDIT_CODE_UNITS = 4 * MAX_TEXT_LENGTH;
