@@ -16,6 +16,16 @@ import {
 } from '../services/storage/createLoader';
 import { compareNewestFirst } from '../services/storage/createRecord';
 
+const contentKeysByPhrase = new WeakMap();
+
+/** Review looks up every phrase of its session after each save. `phrase` must not change. */
+function getCachedContentKey(phrase) {
+  if (!contentKeysByPhrase.has(phrase)) {
+    contentKeysByPhrase.set(phrase, getContentKey(phrase));
+  }
+  return contentKeysByPhrase.get(phrase);
+}
+
 /** Returns the store of favorites. Its state changes only after a write has succeeded. */
 export function createFavoritesStore({ database }) {
   return createStore((setState, getState) => {
@@ -82,7 +92,7 @@ export function createFavoritesStore({ database }) {
       /** Returns the favorite with the content of `phrase`, or undefined. */
       findFavorite: phrase =>
         hasContent(phrase)
-          ? favoritesByContent.get(getContentKey(phrase))
+          ? favoritesByContent.get(getCachedContentKey(phrase))
           : undefined,
 
       saveFavorites: phrases =>

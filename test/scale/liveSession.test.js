@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { speakPhrase, startInterpreter } from '../liveSteps';
-import { advanceTime, runAction } from '../renderApp';
+import { advanceTime, pressControl, runAction } from '../renderApp';
 
 const PHRASE = 'Bienvenidos a la Alhambra.';
 
@@ -15,6 +15,13 @@ async function startWithPlayedPhrase() {
   await advanceTime(5000);
   return app;
 }
+
+it('renders a phrase row when it is replayed', async () => {
+  await startWithPlayedPhrase();
+  const rowStyle = getRowStyle();
+  await pressControl('Replay');
+  expect(getRowStyle()).not.toBe(rowStyle);
+});
 
 it('renders no phrase row for a hypothesis', async () => {
   const { controls } = await startWithPlayedPhrase();

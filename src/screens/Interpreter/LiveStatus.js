@@ -35,15 +35,16 @@ function DelayBadge() {
 /** The pair, where speech is recognized, the actual microphone and the phrase delay. */
 export function LiveStatus() {
   const { t } = useTranslation();
-  const pair = useAppStore('session', session =>
-    formatLanguagePair(t, session),
-  );
+  const sourceLang = useAppStore('session', state => state.sourceLang);
+  const targetLang = useAppStore('session', state => state.targetLang);
   const inputMic = useAppStore('device', state => state.route.inputMic);
 
   return (
     <View style={styles.status}>
       <View style={styles.summary}>
-        <Text variant="label">{pair}</Text>
+        <Text variant="label">
+          {formatLanguagePair(t, { sourceLang, targetLang })}
+        </Text>
         <View style={styles.facts}>
           <RecognitionLabel />
           <IconLabel icon={Mic} label={t(`session.inputMics.${inputMic}`)} />

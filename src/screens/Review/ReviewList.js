@@ -14,32 +14,39 @@ import { ReviewRow } from './ReviewRow';
 import { SessionSummary } from './SessionSummary';
 
 const MIN_SEARCHABLE_PHRASE_COUNT = 8;
+const WINDOW_VIEWPORT_COUNT = 5;
 
-function useMatchingPhrases(phrases, query) {
-  const searchTexts = useMemo(
-    () =>
-      phrases.map(phrase =>
-        normalizeSearchText(`${phrase.translatedText} ${phrase.sourceText}`),
-      ),
-    [phrases],
-  );
-  return useMemo(() => {
-    const searchText = normalizeSearchText(query);
-    return phrases.filter((_, index) =>
-      searchTexts[index].includes(searchText),
-    );
-  }, [phrases, query, searchTexts]);
+const searchTextsByPhrase = new WeakMap();
+
+/** Cached, and computed at the first search, so that opening Review normalizes nothing. */
+function getSearchText(phrase) {
+  if (!searchTextsByPhrase.has(phrase)) {
+    const text = `${phrase.translatedText} ${phrase.sourceText}`;
+    searchTextsByPhrase.set(phrase, normalizeSearchText(text));
+  }
+  return searchTextsByPhrase.get(phrase);
+}
+
+function searchPhrases(phrases, query) {
+  const searchText = normalizeSearchText(query);
+  return searchText === ''
+    ? phrases
+    : phrases.filter(phrase => getSearchText(phrase).includes(searchText));
 }
 
 export function ReviewList({ mode }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const phrases = useAppStore('session', state => state.phrases);
-  const matchingPhrases = useMatchingPhrases(phrases, query);
+  const matchingPhrases = useMemo(
+    () => searchPhrases(phrases, query),
+    [phrases, query],
+  );
 
   return (
     <FlatList
       data={matchingPhrases}
+      windowSize={WINDOW_VIEWPORT_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
