@@ -54,7 +54,12 @@ export function connectStores(platform, stores, playbackQueue) {
       }
     }),
     stores.session.subscribe((session, previous) => {
-      if (isTurnChanged(session, previous)) {
+      // Nothing is announced into the microphone, so a screen reader user feels it open.
+      const hasOpenedSilently =
+        session.isMicrophoneOpen &&
+        !previous.isMicrophoneOpen &&
+        stores.device.getState().isScreenReaderEnabled;
+      if (isTurnChanged(session, previous) || hasOpenedSilently) {
         device.triggerHaptic('light');
       }
     }),

@@ -31,13 +31,19 @@ function createAppStore(platform, stores, playbackQueue) {
     },
 
     applySetup(setup) {
-      stores.session.getState().stopSession();
-      stores.preferences.getState().applySetup(setup);
+      const { activeSetupId, applySetup } = stores.preferences.getState();
+      if (setup.id !== activeSetupId) {
+        stores.session.getState().stopSession();
+        applySetup(setup);
+      }
     },
 
     async deleteAllData() {
-      stores.session.getState().discardSession();
+      // The session falls silent first, and the phrases go only once the stored data has gone.
+      stores.session.getState().setPaused(true);
+      playbackQueue.clearQueue();
       await stores.data.getState().deleteAllData();
+      stores.session.getState().discardSession();
       set(({ resetCount }) => ({ resetCount: resetCount + 1 }));
     },
   }));

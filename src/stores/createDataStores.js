@@ -125,7 +125,12 @@ export function createDataStores({ storage, billing, device, fileSharing }) {
 
     deleteAllData: () =>
       database.runTask(async () => {
-        await database.checkFormat();
+        // An unreadable format version is deleted with the rest; only a newer one is protected.
+        await database.checkFormat().catch(error => {
+          if (error.code === 'newerFormat') {
+            throw error;
+          }
+        });
         if (!(await removeExportFiles())) {
           throw createCodedError('writeFailed', 'Cannot remove export files');
         }

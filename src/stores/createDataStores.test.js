@@ -138,6 +138,14 @@ describe('Delete all', () => {
     expect(getSourceTexts(app)).toEqual([LITERAL_TEXT]);
   });
 
+  it('removes data whose format version is unreadable', async () => {
+    app = await relaunchDataStores(app, storage =>
+      storage.entries.userData.set('formatVersion', '{'),
+    );
+    await app.getData().deleteAllData();
+    expect(app.getFavorites().loadStatus).toBe('ready');
+  });
+
   it('keeps the data when the write fails', async () => {
     app.controls.storage.behavior.failingWrites = ['userData'];
     await expect(app.getData().deleteAllData()).rejects.toMatchObject({

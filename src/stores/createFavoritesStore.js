@@ -86,6 +86,7 @@ export function createFavoritesStore({ database }) {
     return {
       ...INITIAL_LOAD_STATE,
       favorites: [],
+      pendingSaveCount: 0,
 
       loadFavorites: loader.loadState,
 
@@ -95,8 +96,16 @@ export function createFavoritesStore({ database }) {
           ? favoritesByContent.get(getCachedContentKey(phrase))
           : undefined,
 
-      saveFavorites: phrases =>
-        loader.runWhenLoaded(() => addFavorites(phrases.map(createFavorite))),
+      async saveFavorites(phrases) {
+        setState({ pendingSaveCount: getState().pendingSaveCount + 1 });
+        try {
+          await loader.runWhenLoaded(() =>
+            addFavorites(phrases.map(createFavorite)),
+          );
+        } finally {
+          setState({ pendingSaveCount: getState().pendingSaveCount - 1 });
+        }
+      },
 
       restoreFavorite: favorite =>
         loader.runWhenLoaded(() => addFavorites([favorite])),

@@ -120,5 +120,5 @@ it('refuses text above the length limit', async () => {
   const phrase = createPhrase('a'.repeat(MAX_FAVORITE_TEXT_LENGTH), 'b');
   await expect(
     app.getFavorites().saveFavorites([phrase]),
-  ).rejects.toMatchObject({ code: 'limitReached' });
+  ).rejects.toMatchObject({ code: 'tooLong' });
 });

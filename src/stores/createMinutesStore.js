@@ -75,6 +75,9 @@ export function createMinutesStore({ database, billing, preferences }) {
           } catch (error) {
             if (error.code === 'writeFailed') {
               writer.requestWrite();
+            } else {
+              // A failed read left nothing to write, but each write also retries failed credits.
+              writer.scheduleRetry();
             }
             throw error;
           }

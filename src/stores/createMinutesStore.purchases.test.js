@@ -112,7 +112,21 @@ describe('buying', () => {
   });
 });
 
+it('credits a pack by the automatic retry after a failed ledger read', async () => {
+  storage.behavior.failingReads = ['ledger'];
+  await buyPack();
+  storage.behavior.failingReads = [];
+  await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+  expect(app.getMinutes().balanceSeconds).toBe(4800);
+});
+
 describe('delivered transactions', () => {
+  it('keeps the ledger readable after a transaction with an invalid quantity', async () => {
+    billing.addTransaction('minutes_60', NaN);
+    await app.getData().refreshPurchases();
+    expect(await getBalanceAfterRelaunch()).toBe(1200);
+  });
+
   it('credits once for 20 deliveries at once and one after a relaunch', async () => {
     billing.addTransaction('minutes_60');
     for (let index = 0; index < 20; index += 1) {

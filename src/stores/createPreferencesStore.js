@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { MODES } from '../constants/modes';
 import { createDefaultPreferences } from '../services/preferences/createDefaultPreferences';
 import { mergePreferences } from '../services/preferences/mergePreferences';
 import { getModeSettings } from '../services/preferences/modeSettings';
@@ -19,6 +20,15 @@ function hasChanges(values, changes) {
   return Object.keys(changes).some(field => changes[field] !== values[field]);
 }
 
+/** Returns `values` with `changes`, in which a mode's settings may be partial. */
+function applyChanges(values, changes) {
+  const result = { ...values, ...changes };
+  for (const mode of MODES.filter(name => changes?.[name])) {
+    result[mode] = { ...values?.[mode], ...changes[mode] };
+  }
+  return result;
+}
+
 /** Returns the store of preferences. Changes apply at once and are written in the background. */
 export function createPreferencesStore({ database, device }) {
   return createStore((setState, getState) => {
@@ -30,7 +40,7 @@ export function createPreferencesStore({ database, device }) {
       getState,
       // Changes made before the load take precedence over the stored values.
       setState(state) {
-        setState({ ...state, ...unsavedChanges });
+        setState(applyChanges({ ...getState(), ...state }, unsavedChanges));
         if (unsavedChanges && state.loadStatus === 'ready') {
           writer.requestWrite();
         }
@@ -63,9 +73,9 @@ export function createPreferencesStore({ database, device }) {
         getState().loadStatus !== 'ready' ||
         hasChanges(getState(), changes)
       ) {
-        unsavedChanges = { ...unsavedChanges, ...changes };
+        unsavedChanges = applyChanges(unsavedChanges, changes);
         writer.requestWrite();
-        setState(changes);
+        setState(applyChanges(getState(), changes));
       }
     }
 
@@ -80,9 +90,8 @@ export function createPreferencesStore({ database, device }) {
       updatePreferences,
 
       updateModeSettings(mode, changes) {
-        const settings = getState()[mode];
-        if (hasChanges(settings, changes)) {
-          updatePreferences({ [mode]: { ...settings, ...changes } });
+        if (hasChanges(getState()[mode], changes)) {
+          updatePreferences({ [mode]: changes });
         }
       },
 

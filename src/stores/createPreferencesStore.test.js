@@ -17,7 +17,7 @@ it.each([
   [['en'], 'en', 'es'],
   [['nl', 'en'], 'nl', 'en'],
   [['sv', 'de'], 'de', 'en'],
-  [['zh'], 'zh-Hans', 'en'],
+  [['zh-Hant'], 'zh-Hant', 'en'],
   [['sv'], 'en', 'es'],
 ])('derives default languages from %p', (languages, ownLang, otherLang) => {
   const fake = createFakePlatform();
@@ -116,5 +116,25 @@ it('uses the default for a stored field of the wrong type', async () => {
     appearance: 'dark',
     allowOnlineRecognition: false,
     translate: { sourceLang: 'detect' },
+  });
+});
+
+it("keeps a mode's other stored settings when one changes before they are readable", async () => {
+  const first = await launchDataStores();
+  first
+    .getPreferences()
+    .updateModeSettings('interpreter', { sourceLang: 'ja' });
+  await flushPromises();
+  const app = await relaunchDataStores(first, storage => {
+    storage.behavior.failingReads = ['userData'];
+  });
+  app
+    .getPreferences()
+    .updateModeSettings('interpreter', { inputMic: 'headset' });
+  app.controls.storage.behavior.failingReads = [];
+  await app.getData().retryStorage();
+  expect(app.getPreferences().interpreter).toMatchObject({
+    sourceLang: 'ja',
+    inputMic: 'headset',
   });
 });

@@ -142,12 +142,10 @@ export function createSessionStore(platform, stores, playbackQueue) {
         }
       },
 
-      /** Starts a new session with the ended one's languages, and keeps its phrases. */
+      /** Starts a new session in the ended one's mode, and keeps its phrases. */
       async continueSession() {
-        const { mode, sourceLang, targetLang, stopReason } = get();
+        const { mode, stopReason } = get();
         if (stopReason) {
-          const { updateModeSettings } = stores.preferences.getState();
-          updateModeSettings(mode, { sourceLang, targetLang });
           await runStart(mode);
         }
       },

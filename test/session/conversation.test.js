@@ -177,10 +177,17 @@ describe('with a screen reader', () => {
     expect(app.getSession().isAwaitingTap).toBe(true);
   });
 
-  it('opens the microphone for one turn at a tap', async () => {
+  it('keeps the microphone closed while the screen reader confirms a tap', async () => {
     const app = await startConversation({ behaviors });
     app.getSession().selectTurn('en');
     await advanceTime(1000);
+    expect(app.getMicrophone()).toBeNull();
+  });
+
+  it('opens the microphone for one turn at a tap', async () => {
+    const app = await startConversation({ behaviors });
+    app.getSession().selectTurn('en');
+    await advanceTime(2500);
     await completeTurn(app);
     expect(app.getSourceTexts()).toEqual([GREETING]);
     expect(app.getMicrophone()).toBeNull();

@@ -7,6 +7,16 @@ const PRODUCT_IDS = Object.keys(PACK_SECONDS_BY_PRODUCT_ID);
 
 export const IDLE_PURCHASE = { status: 'idle', productId: null, seconds: 0 };
 
+/** An unknown product stays unfinished for the release that sells it. */
+function isCreditable({ transactionId, productId, quantity }) {
+  return (
+    PRODUCT_IDS.includes(productId) &&
+    Boolean(transactionId) &&
+    Number.isInteger(quantity) &&
+    quantity > 0
+  );
+}
+
 /**
  * Buys and credits packs in the order that loses none: the store verifies,
  * `storeCredit` stores, and only then is the transaction finished.
@@ -44,8 +54,7 @@ export function createPurchaseService({
   }
 
   async function handleTransaction(transaction) {
-    // An unknown product stays unfinished for the release that sells it.
-    if (!PRODUCT_IDS.includes(transaction.productId)) {
+    if (!isCreditable(transaction)) {
       return;
     }
     const { purchase, isDuplicate } = await creditTransaction(transaction);
@@ -66,7 +75,9 @@ export function createPurchaseService({
       .buyProduct(productId)
       .catch(() => ({ status: 'failed' }));
     if (status === 'purchased') {
-      return (await creditTransaction(transaction)).purchase;
+      return isCreditable(transaction)
+        ? (await creditTransaction(transaction)).purchase
+        : { status: 'failed', productId, seconds };
     }
     return status === 'cancelled'
       ? IDLE_PURCHASE

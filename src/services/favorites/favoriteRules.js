@@ -40,7 +40,7 @@ export function createFavorite(phrase) {
   const textLength = sourceText.length + translatedText.length;
   if (textLength > MAX_FAVORITE_TEXT_LENGTH) {
     const message = `textLength=${textLength} exceeds ${MAX_FAVORITE_TEXT_LENGTH}`;
-    throw createCodedError('limitReached', message);
+    throw createCodedError('tooLong', message);
   }
   return createRecord({ sourceText, translatedText, sourceLang, targetLang });
 }

@@ -1,12 +1,10 @@
 import { OUTPUT_ROUTES_BY_MODE } from '../../constants/audio';
 import { DETECT_LANGUAGE, LANGUAGE_CODES } from '../../constants/languages';
 
-/** Returns the defaults for a phone with `preferredLanguages`, which are base codes. */
+/** Returns the defaults for a phone with `preferredLanguages`. */
 export function createDefaultPreferences(preferredLanguages) {
   const ownLang =
-    preferredLanguages
-      .map(code => (code === 'zh' ? 'zh-Hans' : code))
-      .find(code => LANGUAGE_CODES.includes(code)) ?? 'en';
+    preferredLanguages.find(code => LANGUAGE_CODES.includes(code)) ?? 'en';
   const otherLang = ownLang === 'en' ? 'es' : 'en';
   const defaultVoice = { voiceId: null, speed: null };
 

@@ -1,4 +1,6 @@
 const MICROPHONE_RESUME_DELAY_MS = 300;
+// A screen reader confirms a tap aloud, which must not be translated and billed.
+const SCREEN_READER_FEEDBACK_MS = 1500;
 
 /** Decides whose turn it is in Conversation, and when the microphone may be open. */
 export function createTurnController({
@@ -17,6 +19,16 @@ export function createTurnController({
     return isTapRequired() && !isTurnSelected;
   }
 
+  function resumeAfter(delayMs) {
+    clearTimeout(resumeTimerId);
+    isVoiceAudible = true;
+    resumeTimerId = setTimeout(() => {
+      resumeTimerId = null;
+      isVoiceAudible = false;
+      onChange();
+    }, delayMs);
+  }
+
   return {
     getTurnState: () => ({ turnLang, isAwaitingTap: isAwaitingTap() }),
     /** Returns the language to listen in, or null while the microphone must stay closed. */
@@ -25,6 +37,10 @@ export function createTurnController({
     selectTurn(language) {
       turnLang = language;
       isTurnSelected = true;
+      const isPlaying = isVoiceAudible && resumeTimerId === null;
+      if (isTapRequired() && !isPlaying) {
+        resumeAfter(SCREEN_READER_FEEDBACK_MS);
+      }
     },
     handlePhraseSpoken({ sourceLang }) {
       if (sourceLang === turnLang) {
@@ -42,11 +58,7 @@ export function createTurnController({
         resumeTimerId = null;
         isVoiceAudible = true;
       } else if (isVoiceAudible && resumeTimerId === null) {
-        resumeTimerId = setTimeout(() => {
-          resumeTimerId = null;
-          isVoiceAudible = false;
-          onChange();
-        }, MICROPHONE_RESUME_DELAY_MS);
+        resumeAfter(MICROPHONE_RESUME_DELAY_MS);
       }
     },
     cancelResume: () => clearTimeout(resumeTimerId),

@@ -10,6 +10,13 @@ export function createBackgroundWriter({ database, writeChanges, onResult }) {
   let retryTimerId = null;
   let isRetryEnabled = true;
 
+  function scheduleRetry() {
+    clearTimeout(retryTimerId);
+    if (isRetryEnabled) {
+      retryTimerId = setTimeout(requestWrite, WRITE_RETRY_DELAY_MS);
+    }
+  }
+
   async function runWrite() {
     let hasStarted = false;
     try {
@@ -23,10 +30,7 @@ export function createBackgroundWriter({ database, writeChanges, onResult }) {
       if (!hasStarted) {
         waitingWrite = null;
       }
-      clearTimeout(retryTimerId);
-      if (isRetryEnabled) {
-        retryTimerId = setTimeout(requestWrite, WRITE_RETRY_DELAY_MS);
-      }
+      scheduleRetry();
       onResult({ hasWriteError: true });
     }
   }
@@ -44,5 +48,5 @@ export function createBackgroundWriter({ database, writeChanges, onResult }) {
     clearTimeout(retryTimerId);
   }
 
-  return { requestWrite, stopRetries };
+  return { requestWrite, scheduleRetry, stopRetries };
 }
