@@ -136,8 +136,8 @@ const ACCESSIBILITY_RULES = [
     message: 'Use Pressable with a role.',
   },
   {
-    selector: 'JSXAttribute[name.name=/^accessibility(Role|State|Value)$/]',
-    message: 'Use the role and aria-* props.',
+    selector: 'JSXAttribute[name.name=/^accessibility(State|Value)$/]',
+    message: 'Use the aria-* props.',
   },
 ];
 

@@ -4,6 +4,7 @@ import { createFakePlatform } from './fakes/createFakePlatform';
 import { createSamplePlayer } from './samples/createSamplePlayer';
 
 const SNAPSHOT_KEY = 'dev.storageSnapshot';
+const STORE_SHEET_DURATION_MS = 800;
 
 async function restoreEntries(entries) {
   const snapshot = JSON.parse(await AsyncStorage.getItem(SNAPSHOT_KEY)) ?? {};
@@ -27,6 +28,7 @@ export async function createDevPlatform() {
   await restoreEntries(storage.entries);
   storage.behavior.onWrite = () => saveEntries(storage.entries);
   controls.permissions.setStatuses('granted');
+  controls.billing.behavior.purchaseDelayMs = STORE_SHEET_DURATION_MS;
   controls.samplePlayer = createSamplePlayer(controls);
 
   async function eraseData() {

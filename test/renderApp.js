@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { createFakePlatform } from '../dev/fakes/createFakePlatform';
+import { TAB_ROLE } from '../src/navigation/tabs';
 
 /** Advances the fake clock, and lets the app react to everything that happens. */
 export function advanceTime(durationMs) {
@@ -38,8 +39,23 @@ export function pressControl(name, role = 'button') {
   return pressElement(screen.getByRole(role, { name }));
 }
 
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
 export function openTab(name) {
-  return pressControl(name, 'tab');
+  return pressElement(getTab(name));
+}
+
+/** Adjusts the speed by one step, as a screen reader does. */
+export function increaseSpeed() {
+  return runAction(() =>
+    fireEvent(
+      screen.getByRole('adjustable', { name: 'Speed' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'increment' } },
+    ),
+  );
 }
 
 export function typeText(label, text) {

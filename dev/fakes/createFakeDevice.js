@@ -4,6 +4,8 @@ export function createFakeDevice({ network }) {
   const controls = {
     behavior: { preferredLanguages: ['en'], isScreenReaderEnabled: false },
     appearance: 'system',
+    announcements: [],
+    focusedElement: null,
     clipboardText: '',
     haptics: [],
     isKeptAwake: false,
@@ -23,6 +25,12 @@ export function createFakeDevice({ network }) {
     },
     setAppearance(appearance) {
       controls.appearance = appearance;
+    },
+    announceMessage(message) {
+      controls.announcements.push(message);
+    },
+    moveScreenReaderFocus(element) {
+      controls.focusedElement = element;
     },
     setKeepAwake(isEnabled) {
       controls.isKeptAwake = isEnabled;

@@ -68,7 +68,10 @@ export function findSampleTranslation(text, sourceLang, targetLang) {
   }
   for (const script of INDEXED_SCRIPTS) {
     const range = findRange(script[sourceLang] ?? [], keys);
-    if (range && script[targetLang]) {
+    // Text that ends its sentence inside a sample clause is a different sentence.
+    const isOtherSentence =
+      range && !Number.isInteger(range.end) && /[.?!。？！]$/.test(text);
+    if (range && !isOtherSentence && script[targetLang]) {
       return script[targetLang]
         .filter(token => token.end > range.start && token.start < range.end)
         .map(token => token.text)

@@ -18,7 +18,12 @@ export function OverlayHost({ children }) {
   const [overlays, setOverlays] = useState([]);
   return (
     <OverlayContext value={setOverlays}>
-      <View style={styles.content} aria-hidden={overlays.length > 0}>
+      {/* Not collapsable, or toggling aria-hidden would reparent the native screens inside. */}
+      <View
+        collapsable={false}
+        style={styles.content}
+        aria-hidden={overlays.length > 0}
+      >
         {children}
       </View>
       {overlays.map(({ id, element }) => (

@@ -23,9 +23,20 @@ export function useFavoriteActions() {
     }
   }
 
+  async function deleteWithUndo(favorite) {
+    const isDeleted = await reportResult(deleteFavorite(favorite.id));
+    if (isDeleted) {
+      const onPress = () => reportResult(restoreFavorite(favorite));
+      showToast({
+        message: t('favorites.deleted'),
+        action: { label: t('favorites.undo'), onPress },
+      });
+    }
+    return isDeleted;
+  }
+
   return {
     saveFavorites: phrases => reportResult(saveFavorites(phrases)),
-    deleteFavorite: id => reportResult(deleteFavorite(id)),
-    restoreFavorite: favorite => reportResult(restoreFavorite(favorite)),
+    deleteFavorite: deleteWithUndo,
   };
 }

@@ -10,6 +10,6 @@ export function useFavoriteToggle(phrase) {
   return {
     isSaved: Boolean(favorite),
     toggleFavorite: () =>
-      favorite ? deleteFavorite(favorite.id) : saveFavorites([phrase]),
+      favorite ? deleteFavorite(favorite) : saveFavorites([phrase]),
   };
 }

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { UI_LANGUAGE_CODES } from '../constants/languages';
+import { formatNumber } from './formatNumber';
 import { resources } from './resources';
 
 const FALLBACK_LANGUAGE = 'en';
@@ -24,6 +25,7 @@ export function createI18n(language) {
     // React renders strings as text, so HTML escaping would garble users' text.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter.add('number', formatNumber);
   // Spanish writes language names in lowercase inside a sentence.
   i18n.services.formatter.add('lowercase', value => value.toLowerCase());
   return i18n;

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { normalizeErrors } from './normalizeErrors';
+import { parseLanguageTag } from './parseLanguageTag';
 
 const HAPTIC_METHOD_BY_TYPE = {
   light: 'impactLight',
@@ -16,8 +17,11 @@ async function getClipboardText() {
 }
 
 function getPreferredLanguages() {
+  const languages = getLocales().map(
+    locale => parseLanguageTag(locale.languageTag).language,
+  );
   // The library lists a language once per region, such as en-US and en-GB.
-  return [...new Set(getLocales().map(locale => locale.languageCode))];
+  return [...new Set(languages.filter(Boolean))];
 }
 
 export function createDevice(nativeModule) {
@@ -36,6 +40,14 @@ export function createDevice(nativeModule) {
       Appearance.setColorScheme(
         appearance === 'system' ? 'unspecified' : appearance,
       );
+    },
+    announceMessage(message) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    },
+    moveScreenReaderFocus(element) {
+      AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
     },
     setKeepAwake(isEnabled) {
       nativeModule.setKeepAwake(isEnabled);

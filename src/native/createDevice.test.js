@@ -31,6 +31,11 @@ it('lists each preferred base language once, in order', () => {
   expect(createDeviceOn('ios').getPreferredLanguages()).toEqual(['nl', 'en']);
 });
 
+it('keeps the script of a Chinese phone', () => {
+  getLocales.mockReturnValue([{ languageCode: 'zh', languageTag: 'zh-TW' }]);
+  expect(createDeviceOn('ios').getPreferredLanguages()).toEqual(['zh-Hant']);
+});
+
 it.each([
   ['light', 'impactLight'],
   ['warning', 'notificationWarning'],

@@ -8,7 +8,7 @@ import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useStyles } from '../hooks/useStyles';
 import { selectActiveMode } from '../stores/sessionSelectors';
 import { radius, spacing } from '../theme/metrics';
-import { TAB_BY_NAME, TAB_NAME_BY_MODE } from './tabs';
+import { TAB_BY_NAME, TAB_NAME_BY_MODE, TAB_ROLE } from './tabs';
 
 function TabButton({ name, isSelected, isRunning, onPress }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ function TabButton({ name, isSelected, isRunning, onPress }) {
 
   return (
     <PressableArea
-      role="tab"
+      role={TAB_ROLE}
       aria-label={isRunning ? t('tabs.running', { tab: label }) : label}
       aria-selected={isSelected}
       onPress={onPress}
@@ -45,6 +45,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
+      collapsable={false}
       role="tablist"
       style={[
         styles.bar,

@@ -3,6 +3,10 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Languages from 'lucide-react-native/icons/languages';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { Platform } from 'react-native';
+
+// iOS has no trait for `tab`, and VoiceOver would read it as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TAB_NAME_BY_MODE = {
   interpreter: 'Interpreter',

@@ -35,3 +35,14 @@ export const TEXT_VARIANTS = {
 
 /** The largest font scale of text in bars and fixed-size shapes. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
+
+/** The largest font scale of text that does not scroll, such as a banner or the live caption. */
+export const PINNED_MAX_FONT_SCALE = 1.5;
+
+/** The `Text` props that shrink a label to its line, where a phone would break the word. */
+export const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  minimumFontScale: 0.75,
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+};

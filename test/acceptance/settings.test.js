@@ -57,7 +57,7 @@ it.each([
   ['Minutes', () => pressControl(/^Resterende minuten/), 'Inbegrepen minuten'],
   ['the language picker', openLanguagePicker, 'Vertalen uit'],
   ['the setup editor', openSetupEditor, 'Profiel bewaren'],
-  ['Review', openReview, 'Terugkijken'],
+  ['Review', openReview, 'Overzicht'],
 ])(
   'check 12: shows Dutch labels in %s',
   async (_, openScreen, expectedText) => {

@@ -81,6 +81,29 @@ it('reports a failed save and keeps the phrase', async () => {
   expect(screen.getByRole('checkbox', { name: 'Save' })).not.toBeChecked();
 });
 
+it('restores a removed favorite on Undo', async () => {
+  await reviewGreeting();
+  await pressControl('Save', 'checkbox');
+  await pressControl('Saved', 'checkbox');
+  await pressControl('Undo');
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
+
+it('stays open while a save is in progress', async () => {
+  await reviewGreeting();
+  controls.storage.behavior.writeDelayMs = 1000;
+  await pressControl('Save all');
+  await pressControl('Close');
+  expect(queryReviewTitle()).toBeOnTheScreen();
+});
+
+it('asks before more than ten failed phrases are discarded', async () => {
+  controls.translationEngine.behavior.errorCode = 'failed';
+  await reviewPhrases(11);
+  await pressControl('Done');
+  expect(screen.getByText('Discard 11 phrases?')).toBeOnTheScreen();
+});
+
 it('keeps the phrases on Continue', async () => {
   await reviewGreeting();
   await pressControl('Continue');
@@ -145,6 +168,11 @@ describe('closing with more than ten unsaved phrases', () => {
 
   it('closes on Discard', async () => {
     await pressControl('Discard');
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  it('closes after Save all', async () => {
+    await pressControl('Save all');
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 

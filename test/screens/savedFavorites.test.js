@@ -8,6 +8,7 @@ import {
   relaunchApp,
   renderApp,
   typeText,
+  getTab,
 } from '../renderApp';
 import { deleteFirstFavorite, renderSaved } from '../savedSteps';
 import { createPhrase, createPhrases } from '../storage/launchDataStores';
@@ -33,7 +34,7 @@ it('leads from the empty state to Translate', async () => {
   ).toBeOnTheScreen();
 
   await pressControl('Translate a phrase');
-  expect(screen.getByRole('tab', { name: 'Translate' })).toBeSelected();
+  expect(getTab('Translate')).toBeSelected();
 });
 
 it('shows the storage error instead of the empty state when favorites cannot be read', async () => {

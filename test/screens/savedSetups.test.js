@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { chooseLanguage } from '../liveSteps';
-import { openTab, pressControl, relaunchApp } from '../renderApp';
+import { openTab, pressControl, relaunchApp, getTab } from '../renderApp';
 import { renderSetups } from '../savedSteps';
 import { createDraft } from '../storage/launchDataStores';
 
@@ -24,7 +24,7 @@ it('applies a setup and opens its mode', async () => {
   );
   await pressControl(/^Apply Museum tour/);
 
-  expect(screen.getByRole('tab', { name: 'Conversation' })).toBeSelected();
+  expect(getTab('Conversation')).toBeSelected();
   expectButton('Your language: Italian');
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { version } from '../../package.json';
@@ -10,6 +10,8 @@ import {
   relaunchApp,
   renderApp,
   runAction,
+  getTab,
+  increaseSpeed,
 } from '../renderApp';
 import { GERMAN_TEXT, translateInput } from '../translateSteps';
 
@@ -37,7 +39,7 @@ describe('interface', () => {
     await chooseOption('Interface language', 'Español');
     await relaunchApp(app);
 
-    expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+    expect(getTab('Ajustes')).toBeOnTheScreen();
   });
 
   it('returns to the language of the phone with System', async () => {
@@ -45,7 +47,7 @@ describe('interface', () => {
     await chooseOption('Interface language', 'Nederlands');
     await chooseOption('Taal van de app', 'Systeem');
 
-    expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(getTab('Settings')).toBeOnTheScreen();
   });
 
   it('applies the dark appearance to the app and the system', async () => {
@@ -110,9 +112,8 @@ describe('default voice and speed', () => {
 
   it('speaks at the default speed', async () => {
     const app = await openSettings();
-    await runAction(() =>
-      fireEvent(screen.getByLabelText('Speed'), 'slidingComplete', 1.5),
-    );
+    await increaseSpeed();
+    await increaseSpeed();
 
     expect((await speakTranslation(app, 'Dutch')).speed).toBe(1.5);
   });

@@ -8,6 +8,7 @@ import {
   renderApp,
   runAction,
   typeText,
+  increaseSpeed,
 } from '../renderApp';
 import { renderSetups } from '../savedSteps';
 import { createDraft } from '../storage/launchDataStores';
@@ -27,12 +28,6 @@ async function renderEditedSetup(changes) {
 async function openEditorFromHeader() {
   await pressControl('No setup');
   await pressControl('New setup');
-}
-
-function changeValue(label, value) {
-  return runAction(() =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', value),
-  );
 }
 
 async function chooseOnWheel(title, value) {
@@ -59,7 +54,8 @@ it('stores every field of a new setup, and returns to Saved', async () => {
   await pressControl(/^Voice,/);
   await pressControl(/^Sam/, 'radio');
   await pressControl('Close');
-  await changeValue('Speed', 1.5);
+  await increaseSpeed();
+  await increaseSpeed();
   await pressControl(/^Catch-up/, 'switch');
   await pressControl('Save setup');
 

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useTone } from '../../hooks/useTone';
 import { radius, spacing } from '../../theme/metrics';
+import { SINGLE_LINE_PROPS } from '../../theme/typography';
 import { Text } from './Text';
 
-/** A status pill that cannot be pressed. */
-export function Badge({ label, icon: Icon, tone = 'muted', language, style }) {
+/** A status pill that cannot be pressed. In a bar, `isCompact` keeps it on one line. */
+export function Badge({ label, icon: Icon, tone = 'muted', isCompact, style }) {
   const { color, colorName, backgroundColor } = useTone(tone);
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
@@ -16,7 +17,7 @@ export function Badge({ label, icon: Icon, tone = 'muted', language, style }) {
       <Text
         variant="badge"
         color={colorName}
-        language={language}
+        {...(isCompact && SINGLE_LINE_PROPS)}
         style={styles.label}
       >
         {label}

@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTone } from '../../hooks/useTone';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
+import { PINNED_MAX_FONT_SCALE } from '../../theme/typography';
 import { PressableArea } from './PressableArea';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** A status `message` with an optional next step, `action`: `{label, onPress}`. */
@@ -21,14 +24,15 @@ export function Banner({
   // The primary tint alone is too close to the screen's background.
   const borderColor =
     tone === 'primary' ? palette.primaryBorder : backgroundColor;
-  useAnnouncement(message);
+  // Visited tabs stay mounted, and only the visible one may speak.
+  useAnnouncement(useIsFocused() ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor, borderColor }, style]}>
       <View style={styles.status}>
         <View aria-hidden>
           {isBusy ? (
-            <ActivityIndicator color={color} />
+            <Spinner color={colorName} />
           ) : (
             <Icon size={18} color={color} />
           )}
@@ -36,6 +40,7 @@ export function Banner({
         <Text
           variant="secondaryStrong"
           color={colorName}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
           style={styles.message}
         >
           {message}
@@ -43,7 +48,12 @@ export function Banner({
       </View>
       {action && (
         <PressableArea onPress={action.onPress} style={styles.action}>
-          <Text variant="chip" color={colorName} style={styles.actionLabel}>
+          <Text
+            variant="chip"
+            color={colorName}
+            maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </PressableArea>
@@ -63,9 +73,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   // The action moves to its own line when it leaves the message less than flexBasis.
+  // With flexShrink too, Yoga would treat the basis as 0.
   status: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',

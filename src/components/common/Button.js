@@ -1,8 +1,13 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { useTone } from '../../hooks/useTone';
 import { MAIN_BUTTON_HEIGHT, radius, spacing } from '../../theme/metrics';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  PINNED_MAX_FONT_SCALE,
+} from '../../theme/typography';
 import { PressableArea } from './PressableArea';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** `size` is `large` for a screen's main actions, or `small` for a pill. */
@@ -38,7 +43,7 @@ export function Button({
       ]}
       {...props}
     >
-      {isBusy && <ActivityIndicator color={color} aria-hidden />}
+      {isBusy && <Spinner color={colorName} />}
       {Icon && !isBusy && (
         <Icon
           size={isLarge ? 20 : 17}
@@ -51,6 +56,9 @@ export function Button({
         color={colorName}
         language={language}
         isCentered
+        maxFontSizeMultiplier={
+          isLarge ? COMPACT_MAX_FONT_SCALE : PINNED_MAX_FONT_SCALE
+        }
         style={styles.label}
       >
         {label}

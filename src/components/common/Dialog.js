@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Text } from './Text';
 
 /** Open while it is rendered. `actions` are `Button` props, the main action first. */
@@ -13,20 +13,22 @@ export function Dialog({ icon, iconTone, title, message, actions, onClose }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
-  useAnnouncement(title);
 
   return (
     <Overlay onClose={onClose} style={[styles.overlay, { paddingVertical }]}>
-      <View role="dialog" aria-label={title} style={styles.dialog}>
+      <View
+        collapsable={false}
+        role="dialog"
+        aria-label={title}
+        style={styles.dialog}
+      >
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
           <View style={styles.texts}>
             <IconTile icon={icon} tone={iconTone} />
-            <Text role="heading" variant="title" isCentered>
-              {title}
-            </Text>
+            <OverlayTitle isCentered>{title}</OverlayTitle>
             <Text color="textSecondary" isCentered>
               {message}
             </Text>

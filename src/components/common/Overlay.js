@@ -1,16 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { OverlayPortal } from '../../context/OverlayContext';
 import { useStyles } from '../../hooks/useStyles';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
+import { PressableArea } from './PressableArea';
 
 const ENTERING = FadeIn.duration(MOTION_DURATION_MS);
 
@@ -23,8 +18,15 @@ export function Overlay({ onClose, style, children }) {
     Keyboard.dismiss();
   }, []);
 
+  // An overlay must not reappear after Review or another screen has covered it.
   useEffect(() => {
-    if (Platform.OS === 'android' && isFocused) {
+    if (!isFocused) {
+      onClose();
+    }
+  }, [isFocused, onClose]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
@@ -34,7 +36,7 @@ export function Overlay({ onClose, style, children }) {
       );
       return () => subscription.remove();
     }
-  }, [isFocused, onClose]);
+  }, [onClose]);
 
   return (
     <OverlayPortal>
@@ -43,7 +45,7 @@ export function Overlay({ onClose, style, children }) {
         onAccessibilityEscape={onClose}
         style={[styles.scrim, style]}
       >
-        <Pressable
+        <PressableArea
           aria-hidden
           focusable={false}
           onPress={onClose}

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { MOTION_DURATION_MS, radius, spacing } from '../../theme/metrics';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { OverlayTitle } from './OverlayTitle';
 
 const ENTERING = FadeInDown.duration(MOTION_DURATION_MS);
 
@@ -17,7 +16,6 @@ export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
 
   return (
     <Overlay
@@ -31,9 +29,7 @@ export function Sheet({ title, onClose, children }) {
         style={styles.sheet}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
+          <OverlayTitle style={styles.title}>{title}</OverlayTitle>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { SINGLE_LINE_PROPS } from '../../theme/typography';
 import { PressableArea } from '../common/PressableArea';
 import { Text } from '../common/Text';
 import { LanguageAvatar } from './LanguageAvatar';
@@ -29,7 +29,8 @@ export function LanguageButton({
       {hasAvatar && <LanguageAvatar language={language} tone={tone} />}
       <Text
         variant="label"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        {...SINGLE_LINE_PROPS}
+        numberOfLines={name.includes(' ') ? 2 : 1}
         style={styles.name}
       >
         {name}

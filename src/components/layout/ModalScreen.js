@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { IconButton } from '../common/IconButton';
 import { HeaderBar } from './HeaderBar';
+import { ListeningBadge } from './ListeningBadge';
 import { ScreenFrame } from './ScreenFrame';
 
 /** The frame of a screen above the tabs. Close goes back, so `usePreventRemove` covers it. */
@@ -28,6 +29,7 @@ export function ModalScreen({ title, headerAction, footer, children }) {
     <ScreenFrame
       header={
         <HeaderBar title={title} leading={closeButton}>
+          <ListeningBadge />
           {headerAction}
         </HeaderBar>
       }

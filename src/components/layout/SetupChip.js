@@ -1,9 +1,12 @@
+import { useRoute } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MODES } from '../../constants/modes';
 import { useAppStore } from '../../context/AppContext';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
+import { TAB_NAME_BY_MODE } from '../../navigation/tabs';
 import { Chip } from '../common/Chip';
 import { SetupSheet } from './SetupSheet';
 
@@ -15,10 +18,15 @@ export function SetupChip() {
     'preferences',
     state => state.activeSetupId,
   );
-  const name = useAppStore(
-    'setups',
-    state => state.setups.find(setup => setup.id === activeSetupId)?.name,
+  const setup = useAppStore('setups', state =>
+    state.setups.find(({ id }) => id === activeSetupId),
   );
+  const { name: tabName } = useRoute();
+  // A setup holds the settings of its own mode only.
+  const isOtherMode = MODES.some(
+    mode => TAB_NAME_BY_MODE[mode] === tabName && mode !== setup?.mode,
+  );
+  const name = isOtherMode ? undefined : setup?.name;
 
   return (
     <>

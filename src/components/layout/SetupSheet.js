@@ -23,7 +23,7 @@ export function SetupSheet({ onClose }) {
 
   function openEditor() {
     onClose();
-    navigation.navigate('SetupEditor');
+    navigation.navigate('SetupEditor', { shouldApply: true });
   }
 
   const createButton = (

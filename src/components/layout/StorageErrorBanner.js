@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,12 +6,14 @@ import { useAppStore } from '../../context/AppContext';
 import { spacing } from '../../theme/metrics';
 import { Banner } from '../common/Banner';
 
-const selectLoadErrorCode = state => state.loadErrorCode;
-
 export function StorageErrorBanner() {
   const { t } = useTranslation();
   const retryStorage = useAppStore('data', state => state.retryStorage);
   const hasWriteError = useAppStore('data', state => state.hasWriteError);
+  const isSavedScreen = useRoute().name === 'Saved';
+  // A single unreadable favorite or setup concerns only the screen that lists them.
+  const selectLoadErrorCode = state =>
+    (state.loadStatus === 'failed' || isSavedScreen) && state.loadErrorCode;
   const errorCode = [
     useAppStore('minutes', selectLoadErrorCode),
     useAppStore('favorites', selectLoadErrorCode),

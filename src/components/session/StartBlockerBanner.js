@@ -22,6 +22,10 @@ export function StartBlockerBanner({
   const { openAppSettings, openRoutePicker } = useSystemScreens();
   const stopSession = useAppStore('session', state => state.stopSession);
   const refreshDevice = useAppStore('device', state => state.refreshDevice);
+  const isMicrophoneAllowed = useAppStore(
+    'device',
+    state => state.permissions.microphone === 'granted',
+  );
 
   const banner = {
     otherSession: { labelKey: 'common.stop', onPress: stopSession },
@@ -61,12 +65,14 @@ export function StartBlockerBanner({
       />
     );
   }
+  // On iOS the microphone can be allowed while speech recognition is not.
+  const context = isMicrophoneAllowed ? 'speechRecognition' : undefined;
   const [onlineLanguage] = pairStatus.onlineLanguages;
   const language = onlineLanguage && t(`languages.${onlineLanguage}`);
   return (
     <Banner
       icon={banner.icon}
-      message={t(`blockers.${blocker}`, { language })}
+      message={t(`blockers.${blocker}`, { language, context })}
       action={{ label: t(banner.labelKey), onPress: () => banner.onPress() }}
     />
   );

@@ -3,11 +3,10 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../context/AppContext';
+import { useStopMessage } from '../../hooks/useStopMessage';
 import { Banner } from '../common/Banner';
 
-// A stop by the user needs no explanation.
 const ICON_BY_STOP_REASON = {
   routeLost: Unplug,
   interruption: PhoneCall,
@@ -18,20 +17,16 @@ const ICON_BY_STOP_REASON = {
 
 /** Says why the last session of `mode` stopped. */
 export function StopReasonBanner({ mode, action }) {
-  const { t } = useTranslation();
-  const stopReason = useAppStore('session', state =>
-    state.mode === mode ? state.stopReason : null,
-  );
-  const errorCode = useAppStore('session', state => state.errorCode);
-  const icon = ICON_BY_STOP_REASON[stopReason];
-  if (!icon) {
+  const message = useStopMessage(mode);
+  const stopReason = useAppStore('session', state => state.stopReason);
+  if (!message) {
     return null;
   }
   return (
     <Banner
-      icon={icon}
+      icon={ICON_BY_STOP_REASON[stopReason]}
       tone={stopReason === 'recognizerError' ? 'danger' : 'warning'}
-      message={t(`stopReasons.${stopReason}`, { context: errorCode })}
+      message={message}
       action={action}
     />
   );

@@ -31,7 +31,11 @@ function MicrophoneBadge() {
       : selectMicrophoneStatus(session),
   );
   return (
-    <Badge {...BADGE_BY_STATUS[status]} label={t(`microphone.${status}`)} />
+    <Badge
+      isCompact
+      {...BADGE_BY_STATUS[status]}
+      label={t(`microphone.${status}`)}
+    />
   );
 }
 

@@ -17,13 +17,13 @@ export function PanelFrame({
 }) {
   const { color, backgroundColor } = useTone(tone);
   const { fontScale } = useWindowDimensions();
-  // Both panels get the same room for text.
+  // The minimum leaves both panels the same room for text; below it the screen scrolls.
   const footerHeight = footer ? FOOTER_HEIGHT : 0;
   return (
     <Card
       style={[
         styles.panel,
-        { flexBasis: MIN_PANEL_HEIGHT * fontScale + footerHeight },
+        { minHeight: MIN_PANEL_HEIGHT * fontScale + footerHeight },
         isActive && { borderColor: color, backgroundColor },
         isRotated && styles.rotated,
       ]}

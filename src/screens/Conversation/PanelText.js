@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
@@ -36,6 +36,10 @@ export function PanelText({
     source: 'textSecondary',
   };
 
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [textType]);
+
   function followCaption() {
     if (textType === 'caption') {
       scrollRef.current.scrollToEnd({ animated: false });
@@ -44,7 +48,6 @@ export function PanelText({
 
   return (
     <ScrollView
-      key={textType}
       ref={scrollRef}
       nestedScrollEnabled
       alwaysBounceVertical={false}
@@ -52,9 +55,10 @@ export function PanelText({
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
+      {/* A screen reader takes the turn on the header, whose label stays the same while it listens. */}
       <Pressable
-        role="button"
-        accessibilityLanguage={language}
+        role="none"
+        accessible={false}
         onPress={onPress}
         style={styles.pressable}
       >

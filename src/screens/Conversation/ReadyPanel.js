@@ -8,6 +8,7 @@ import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useLanguagePicker } from '../../hooks/useLanguagePicker';
 import { useModeSettings } from '../../hooks/useModeSettings';
 import { spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { PanelFrame } from './PanelFrame';
 
 /** A panel before Start. Only its text rotates, because the phone's owner chooses both languages. */
@@ -34,7 +35,11 @@ export function ReadyPanel({ side, language, tone, isRotated, children }) {
             onPress={() => openPicker(side)}
             style={styles.languageButton}
           />
-          <Text variant="overline" color="textSecondary">
+          <Text
+            variant="overline"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t(`conversation.sides.${side}`)}
           </Text>
         </>

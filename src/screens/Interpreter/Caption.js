@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { useAppStore } from '../../context/AppContext';
 import { getTextStyle } from '../../theme/getTextStyle';
+import { PINNED_MAX_FONT_SCALE } from '../../theme/typography';
 
 const LINE_COUNT = 2;
-const MAX_FONT_SCALE = 1.5;
 
 /** The last two lines of the words being spoken, at a fixed height so that the list holds still. */
 export function Caption() {
@@ -20,17 +20,21 @@ export function Caption() {
   const hasPhrases = useAppStore('session', state => state.phrases.length > 0);
   // Between the phrases of a talk the caption is empty only for a moment.
   const idleText = hasPhrases ? '…' : t('interpreter.emptyCaption');
-  const { lineHeight } = getTextStyle('caption', language);
-  const height = LINE_COUNT * lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  // Scaled here, because Android scales text non-linearly and the window must match its lines.
+  const scale = Math.min(fontScale, PINNED_MAX_FONT_SCALE);
+  const baseStyle = getTextStyle('caption', language);
+  const fontSize = baseStyle.fontSize * scale;
+  const lineHeight = baseStyle.lineHeight * scale;
 
   return (
-    <View style={[styles.window, { height }]}>
+    <View style={[styles.window, { height: LINE_COUNT * lineHeight }]}>
       <View style={styles.lines}>
         <Text
           variant="caption"
           color={caption ? 'text' : 'textSecondary'}
           language={caption ? language : undefined}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight }}
         >
           {caption || (isPaused ? t('interpreter.pausedCaption') : idleText)}
         </Text>

@@ -4,9 +4,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
+import { Spinner } from '../../components/common/Spinner';
 import { Text } from '../../components/common/Text';
 import { LevelBars } from '../../components/session/LevelBars';
 import { VoiceSettingsSheet } from '../../components/voice/VoiceSettingsSheet';
@@ -26,9 +27,7 @@ function MicrophoneStatus() {
 
   return (
     <View style={styles.status}>
-      {status === 'starting' && (
-        <ActivityIndicator color={palette.primary} aria-hidden />
-      )}
+      {status === 'starting' && <Spinner />}
       {status === 'listening' && <LevelBars />}
       {status === 'paused' && <MicOff size={16} color={palette.warning} />}
       <Text

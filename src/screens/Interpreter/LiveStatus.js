@@ -9,6 +9,7 @@ import { RecognitionLabel } from '../../components/session/RecognitionLabel';
 import { useAppStore } from '../../context/AppContext';
 import { formatLanguagePair } from '../../i18n/formatLanguagePair';
 import { spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
 const HIGH_DELAY_MS = 3000;
 
@@ -21,11 +22,17 @@ function DelayBadge() {
   return (
     <View style={styles.delay}>
       <Badge
+        isCompact
         icon={Zap}
         tone={delayMs < HIGH_DELAY_MS ? 'success' : 'warning'}
         label={t('phrase.delay', { seconds: delayMs / 1000 })}
       />
-      <Text variant="footnote" color="textSecondary" style={styles.delayNote}>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.delayNote}
+      >
         {t('phrase.delayNote')}
       </Text>
     </View>
@@ -42,12 +49,16 @@ export function LiveStatus() {
   return (
     <View style={styles.status}>
       <View style={styles.summary}>
-        <Text variant="label">
+        <Text variant="label" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {formatLanguagePair(t, { sourceLang, targetLang })}
         </Text>
         <View style={styles.facts}>
           <RecognitionLabel />
-          <IconLabel icon={Mic} label={t(`session.inputMics.${inputMic}`)} />
+          <IconLabel
+            icon={Mic}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            label={t(`session.inputMics.${inputMic}`)}
+          />
         </View>
       </View>
       <DelayBadge />

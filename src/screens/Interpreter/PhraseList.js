@@ -12,10 +12,7 @@ import { PhraseCard } from './PhraseCard';
 
 // Within this distance of the newest phrase the list follows it; beyond, it holds still.
 const FOLLOW_DISTANCE = 48;
-const SCROLL_ANCHOR = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: FOLLOW_DISTANCE,
-};
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 function renderPhrase({ item }) {
   return <PhraseCard phrase={item} />;
@@ -44,7 +41,8 @@ export function PhraseList() {
         data={newestFirst}
         renderItem={renderPhrase}
         windowSize={5}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        maintainVisibleContentPosition={isFollowing ? undefined : SCROLL_ANCHOR}
+        removeClippedSubviews={false}
         onScroll={({ nativeEvent }) =>
           setIsFollowing(nativeEvent.contentOffset.y <= FOLLOW_DISTANCE)
         }

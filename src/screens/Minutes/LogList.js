@@ -1,19 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useAppStore, useStores } from '../../context/AppContext';
-import { usePalette } from '../../context/PaletteContext';
+import { Spinner } from '../../components/common/Spinner';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/metrics';
 import { LogRow } from './LogRow';
 
 function LogStatus() {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { loadLog, loadMoreLogRows } = useStores().minutes.getState();
   const logStatus = useAppStore('minutes', state => state.logStatus);
   const hasMoreRows = useAppStore('minutes', state => state.hasMoreLogRows);
@@ -33,11 +32,7 @@ function LogStatus() {
   }
   return (
     (logStatus === 'loading' || hasMoreRows) && (
-      <ActivityIndicator
-        aria-label={t('minutes.log.loading')}
-        color={palette.primary}
-        style={styles.status}
-      />
+      <Spinner label={t('minutes.log.loading')} style={styles.status} />
     )
   );
 }

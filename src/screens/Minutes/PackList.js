@@ -2,14 +2,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { PACK_SECONDS_BY_PRODUCT_ID } from '../../constants/minutes';
 import { useAppStore, useStores } from '../../context/AppContext';
-import { usePalette } from '../../context/PaletteContext';
+import { Spinner } from '../../components/common/Spinner';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 
@@ -23,7 +23,6 @@ const UNPRICED_PACKS = Object.entries(PACK_SECONDS_BY_PRODUCT_ID).map(
 
 function PackRow({ pack: { id, seconds, price } }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { isNarrow } = useCompactLayout();
   const buyPack = useAppStore('minutes', state => state.buyPack);
   const purchase = useAppStore('minutes', state => state.purchase);
@@ -51,11 +50,7 @@ function PackRow({ pack: { id, seconds, price } }) {
             style={styles.price}
           />
         ) : (
-          <ActivityIndicator
-            aria-label={t('minutes.loadingPacks')}
-            color={palette.primary}
-            style={styles.price}
-          />
+          <Spinner label={t('minutes.loadingPacks')} style={styles.price} />
         )
       }
     />

@@ -10,17 +10,25 @@ import { spacing } from '../../theme/metrics';
 export function PurchaseBanner({ purchase: { status, productId, seconds } }) {
   const { t } = useTranslation();
   const buyPack = useAppStore('minutes', state => state.buyPack);
+  const dismissPurchase = useAppStore(
+    'minutes',
+    state => state.dismissPurchase,
+  );
 
   const bannerProps = {
     buying: { tone: 'primary', isBusy: true },
-    pending: { tone: 'warning', icon: Clock },
+    pending: {
+      tone: 'warning',
+      icon: Clock,
+      action: { label: t('common.dismiss'), onPress: dismissPurchase },
+    },
     credited: { tone: 'success', icon: CircleCheck },
     failed: {
       tone: 'danger',
       icon: TriangleAlert,
       action: { label: t('common.retry'), onPress: () => buyPack(productId) },
     },
-    // StorageErrorBanner offers the Retry for the write.
+    // The credit is retried automatically.
     creditFailed: { tone: 'warning', icon: Clock },
   }[status];
 

@@ -44,38 +44,44 @@ export function ReviewList({ mode }) {
   );
 
   return (
-    <FlatList
-      data={matchingPhrases}
-      windowSize={WINDOW_VIEWPORT_COUNT}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <StopReasonBanner mode={mode} />
-          <SessionSummary phrases={phrases} />
-          <TranslationAttribution />
-          {phrases.length >= MIN_SEARCHABLE_PHRASE_COUNT && (
-            <SearchField
-              label={t('review.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState icon={Search} message={t('review.noMatch')} />
-      }
-      renderItem={({ item, index }) => (
-        <CardSegment
-          isFirst={index === 0}
-          isLast={index === matchingPhrases.length - 1}
-        >
-          <ReviewRow phrase={item} />
-        </CardSegment>
+    <>
+      {/* Outside the list, so that the keyboard leaves room for the matches. */}
+      {phrases.length >= MIN_SEARCHABLE_PHRASE_COUNT && (
+        <SearchField
+          label={t('review.search')}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
       )}
-    />
+      <FlatList
+        data={matchingPhrases}
+        windowSize={WINDOW_VIEWPORT_COUNT}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          query === '' && (
+            <View style={styles.header}>
+              <StopReasonBanner mode={mode} />
+              <SessionSummary phrases={phrases} />
+              <TranslationAttribution />
+            </View>
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState icon={Search} message={t('review.noMatch')} />
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === matchingPhrases.length - 1}
+          >
+            <ReviewRow phrase={item} />
+          </CardSegment>
+        )}
+      />
+    </>
   );
 }
 
@@ -84,6 +90,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+  },
+  search: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
   },
   header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -3,32 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
-import { Text } from '../../components/common/Text';
 import { ModalScreen } from '../../components/layout/ModalScreen';
-import { StartControls } from '../../components/session/StartControls';
 import { useAppStore } from '../../context/AppContext';
 import { useFavoriteActions } from '../../hooks/useFavoriteActions';
+import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { spacing } from '../../theme/metrics';
-import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { useReviewExit } from './useReviewExit';
 import { useUnsavedPhrases } from './useUnsavedPhrases';
 
-export function ReviewScreen({ navigation }) {
+export function ReviewScreen() {
   const { t } = useTranslation();
   const mode = useAppStore('session', state => state.mode);
+  const isKeyboardVisible = useKeyboardVisibility();
   const { saveFavorites } = useFavoriteActions();
   const unsavedPhrases = useUnsavedPhrases();
   const exit = useReviewExit(unsavedPhrases.length);
-  const saveAllPhrases = () => saveFavorites(unsavedPhrases);
+  const savablePhrases = unsavedPhrases.filter(
+    phrase => phrase.status === 'translated',
+  );
+  const canSave = savablePhrases.length > 0;
   if (!mode) {
-    return null;
+    return <ModalScreen title={t('review.title')} />;
   }
 
   async function saveAllAndClose() {
     exit.cancelDiscard();
-    if (await saveAllPhrases()) {
-      exit.discardSession();
+    if (await saveFavorites(savablePhrases)) {
+      exit.confirmDiscard();
     }
   }
 
@@ -36,39 +39,23 @@ export function ReviewScreen({ navigation }) {
     <ModalScreen
       title={t('review.title')}
       headerAction={
-        unsavedPhrases.length > 0 && (
+        canSave && (
           <Button
             size="small"
             tone="plainPrimary"
             label={t('review.saveAll')}
-            onPress={saveAllPhrases}
+            onPress={() => saveFavorites(savablePhrases)}
             style={styles.saveAll}
           />
         )
       }
       footer={
-        <>
-          <Text
-            variant="secondary"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.note}
-          >
-            {t('review.discardNote')}
-          </Text>
-          <StartControls
+        !isKeyboardVisible && (
+          <ReviewFooter
             mode={mode}
-            label={t('review.continue')}
-            tone="primary"
-            onStart={exit.continueSession}
-          >
-            <Button
-              label={t('common.done')}
-              onPress={() => navigation.goBack()}
-            />
-          </StartControls>
-        </>
+            hasUnsavedPhrases={unsavedPhrases.length > 0}
+          />
+        )
       }
     >
       <ReviewList mode={mode} />
@@ -79,14 +66,14 @@ export function ReviewScreen({ navigation }) {
           title={t('review.discardTitle', { count: unsavedPhrases.length })}
           message={t('review.discardMessage')}
           actions={[
-            { label: t('review.saveAll'), onPress: saveAllAndClose },
+            canSave && { label: t('review.saveAll'), onPress: saveAllAndClose },
             {
               label: t('common.discard'),
               tone: 'danger',
-              onPress: exit.discardSession,
+              onPress: exit.confirmDiscard,
             },
             { label: t('common.cancel'), onPress: exit.cancelDiscard },
-          ]}
+          ].filter(Boolean)}
           onClose={exit.cancelDiscard}
         />
       )}
@@ -96,5 +83,4 @@ export function ReviewScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   saveAll: { flexShrink: 1, marginRight: -spacing.lg },
-  note: { marginBottom: -spacing.xs },
 });

@@ -6,27 +6,34 @@ import { selectIsReviewing } from '../../stores/sessionSelectors';
 
 const MAX_UNCONFIRMED_DISCARD_COUNT = 10;
 
-/**
- * Review is open exactly while the store has an ended session. Every way to leave
- * (Close, Done, Android's back) therefore discards the session, and that closes it.
- */
+/** Discards the session on every way to leave (Close, Done, Android's back), and leaves on Continue. */
 export function useReviewExit(unsavedCount) {
   const navigation = useNavigation();
-  const { discardSession, continueSession } = useStores().session.getState();
+  const { session, favorites } = useStores();
   const isReviewing = useAppStore('session', selectIsReviewing);
   const mode = useAppStore('session', state => state.mode);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // The navigation action that waits for the user's confirmation.
+  const [heldAction, setHeldAction] = useState(null);
 
-  usePreventRemove(isReviewing, () => {
+  function leaveAndDiscard(action) {
+    navigation.dispatch(action);
+    session.getState().discardSession();
+  }
+
+  usePreventRemove(isReviewing, ({ data }) => {
+    // A save in progress may still fail, and its phrases must then be here.
+    if (favorites.getState().pendingSaveCount > 0) {
+      return;
+    }
     if (unsavedCount > MAX_UNCONFIRMED_DISCARD_COUNT) {
-      setIsConfirmingDiscard(true);
+      setHeldAction(data.action);
     } else {
-      discardSession();
+      leaveAndDiscard(data.action);
     }
   });
 
   useEffect(() => {
-    if (isReviewing) {
+    if (isReviewing || !navigation.isFocused()) {
       return;
     }
     if (mode) {
@@ -37,9 +44,8 @@ export function useReviewExit(unsavedCount) {
   }, [isReviewing, mode, navigation]);
 
   return {
-    isConfirmingDiscard,
-    cancelDiscard: () => setIsConfirmingDiscard(false),
-    discardSession,
-    continueSession,
+    isConfirmingDiscard: heldAction !== null,
+    cancelDiscard: () => setHeldAction(null),
+    confirmDiscard: () => leaveAndDiscard(heldAction),
   };
 }

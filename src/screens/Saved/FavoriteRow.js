@@ -7,7 +7,6 @@ import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
 import { PressableArea } from '../../components/common/PressableArea';
 import { Text } from '../../components/common/Text';
-import { useShowToast } from '../../context/ToastContext';
 import { useFavoriteActions } from '../../hooks/useFavoriteActions';
 import { useTextPlayback } from '../../hooks/useTextPlayback';
 import { formatDate } from '../../i18n/formatDate';
@@ -20,8 +19,7 @@ const COLLAPSED_LINE_COUNT = 3;
 
 function FavoriteRowContent({ favorite, today, openRowRef }) {
   const { t, i18n } = useTranslation();
-  const showToast = useShowToast();
-  const { deleteFavorite, restoreFavorite } = useFavoriteActions();
+  const { deleteFavorite } = useFavoriteActions();
   const { id, sourceText, translatedText, sourceLang, targetLang } = favorite;
   const { isPlaying, togglePlayback } = useTextPlayback({
     id,
@@ -41,15 +39,7 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
     if (isPlaying) {
       togglePlayback();
     }
-    if (await deleteFavorite(id)) {
-      showToast({
-        message: t('favorites.deleted'),
-        action: {
-          label: t('favorites.undo'),
-          onPress: () => restoreFavorite(favorite),
-        },
-      });
-    }
+    await deleteFavorite(favorite);
   }
 
   return (

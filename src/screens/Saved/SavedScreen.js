@@ -1,12 +1,12 @@
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useAppStore } from '../../context/AppContext';
-import { usePalette } from '../../context/PaletteContext';
+import { Spinner } from '../../components/common/Spinner';
 import { spacing } from '../../theme/metrics';
 import { FavoritesSegment } from './FavoritesSegment';
 import { SavedMenu } from './SavedMenu';
@@ -20,7 +20,6 @@ const COMPONENT_BY_SEGMENT = {
 
 export function SavedScreen() {
   const { t } = useTranslation();
-  const palette = usePalette();
   // A segment has the name of the store that it lists.
   const [segment, setSegment] = useState('favorites');
   const loadStatus = useAppStore(segment, state => state.loadStatus);
@@ -33,11 +32,7 @@ export function SavedScreen() {
         <SavedMenu />
       </View>
       {loadStatus === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('saved.loading')}
-          color={palette.primary}
-          style={styles.indicator}
-        />
+        <Spinner label={t('saved.loading')} style={styles.indicator} />
       )}
       {/* TabScreen shows the cause, with Retry. */}
       {loadStatus === 'failed' && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableArea } from '../../components/common/PressableArea';
 import { Text } from '../../components/common/Text';
 import { useStyles } from '../../hooks/useStyles';
+import { TAB_ROLE } from '../../navigation/tabs';
 import { radius } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
@@ -14,13 +15,13 @@ export function SegmentTabs({ selectedSegment, onSelect }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View collapsable={false} role="tablist" style={styles.track}>
       {SEGMENTS.map(segment => {
         const isSelected = segment === selectedSegment;
         return (
           <PressableArea
             key={segment}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(segment)}
             style={styles.tab}

@@ -28,7 +28,9 @@ export function SetupEditorScreen({ route }) {
   const setupId = route.params?.setupId;
   const { draft, hasChanges, updateDraft, updateLanguages } =
     useSetupDraft(setupId);
-  const { saveSetup, isSaving, errorMessage } = useSetupSave(setupId);
+  const { saveSetup, isSaving, errorMessage } = useSetupSave(
+    route.params ?? {},
+  );
   const { isConfirmingDiscard, cancelDiscard, closeEditor } =
     useEditorExit(hasChanges);
   const { mode, sourceLang, targetLang } = draft;

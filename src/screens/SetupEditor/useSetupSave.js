@@ -6,7 +6,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { selectActiveMode } from '../../stores/sessionSelectors';
 
 /** Returns `saveSetup(draft)`, which resolves with whether it succeeded, and the state of that save. */
-export function useSetupSave(setupId) {
+export function useSetupSave({ setupId, shouldApply }) {
   const { t } = useTranslation();
   const { device } = usePlatform();
   const { preferences, session, setups } = useStores();
@@ -22,8 +22,8 @@ export function useSetupSave(setupId) {
       const setup = await setups
         .getState()
         .saveSetup({ ...draft, id: setupId });
-      // The active setup stays active with its changes, unless they would alter a running session.
-      if (wasActive && !selectActiveMode(session.getState())) {
+      // The active setup, or one made from the header's chip, applies unless a session is running.
+      if ((wasActive || shouldApply) && !selectActiveMode(session.getState())) {
         preferences.getState().applySetup(setup);
       }
       device.triggerHaptic('light');

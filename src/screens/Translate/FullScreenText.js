@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/common/IconButton';
 import { Overlay } from '../../components/common/Overlay';
+import { OverlayTitle } from '../../components/common/OverlayTitle';
 import { Text } from '../../components/common/Text';
 import { LanguageAvatar } from '../../components/language/LanguageAvatar';
 import { TranslationAttribution } from '../../components/language/TranslationAttribution';
@@ -34,6 +35,7 @@ export function FullScreenText({ text, language, onClose }) {
   return (
     <Overlay onClose={onClose}>
       <View
+        collapsable={false}
         role="dialog"
         aria-label={t(`languages.${language}`)}
         style={[
@@ -43,9 +45,13 @@ export function FullScreenText({ text, language, onClose }) {
       >
         <View style={styles.header}>
           <LanguageAvatar language={language} tone="primary" />
-          <Text variant="label" language={language} style={styles.language}>
+          <OverlayTitle
+            variant="label"
+            language={language}
+            style={styles.language}
+          >
             {LANGUAGES[language].nativeName}
-          </Text>
+          </OverlayTitle>
           <IconButton
             icon={Minimize2}
             tone="neutral"

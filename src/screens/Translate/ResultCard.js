@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { TranslationAttribution } from '../../components/language/TranslationAttribution';
-import { usePalette } from '../../context/PaletteContext';
+import { Spinner } from '../../components/common/Spinner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { spacing } from '../../theme/metrics';
@@ -33,7 +33,6 @@ function ResultBody({ phrase, isOutdated, isCompact }) {
 /** While `isLoading`, `phrase` is the previous result, or null. `isCompact` keeps the text first. */
 export function ResultCard({ phrase, targetLang, isLoading, isCompact }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   useAnnouncement(isLoading ? null : t('translate.ready'));
 
   return (
@@ -48,12 +47,7 @@ export function ResultCard({ phrase, targetLang, isLoading, isCompact }) {
           >
             {t(`languages.${phrase?.targetLang ?? targetLang}`)}
           </Text>
-          {isLoading && (
-            <ActivityIndicator
-              color={palette.primary}
-              aria-label={t('phrase.translating')}
-            />
-          )}
+          {isLoading && <Spinner label={t('phrase.translating')} />}
         </View>
         {phrase ? (
           <ResultBody
