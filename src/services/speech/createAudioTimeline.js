@@ -6,6 +6,8 @@ export const FRAME_MS = 100;
 const HISTORY_FRAME_COUNT = 900;
 const CALIBRATION_FRAME_COUNT = 200;
 const NOISE_PERCENTILE = 0.05;
+/** Unlike the peak, this level ignores a cough near the microphone. */
+const SPEECH_PERCENTILE = 0.8;
 const PEAK_PERCENTILE = 0.99;
 /** A muted or starting microphone reports this, which is not the room's noise. */
 const DIGITAL_SILENCE_DECIBELS = -95;
@@ -14,10 +16,21 @@ const STEADY_RANGE_DECIBELS = 6;
 /** Levels within this range hold no contrast between speech and pauses. */
 const MIN_CONTRAST_DECIBELS = 12;
 const MAX_VOICE_MARGIN_DECIBELS = 10;
+/** Sound further below the speech level is breath or echo. */
+const SPEECH_RANGE_DECIBELS = 20;
+/** Unless most unvoiced frames are this far below the threshold, the noise crosses it too. */
+const SILENCE_MARGIN_DECIBELS = 2;
+const MIN_SILENT_SHARE = 0.8;
+/** A frame this far below its neighbor holds at most a fifth as much speech. */
+const PARTIAL_FRAME_DECIBELS = 7;
 const MAX_BRIDGED_GAP_MS = 250;
 
+function isRoomLevel(level) {
+  return level > DIGITAL_SILENCE_DECIBELS;
+}
+
 function calculateVoiceThreshold(levels) {
-  const roomLevels = levels.filter(level => level > DIGITAL_SILENCE_DECIBELS);
+  const roomLevels = levels.filter(isRoomLevel);
   if (roomLevels.length === 0) {
     return DIGITAL_SILENCE_DECIBELS;
   }
@@ -30,7 +43,11 @@ function calculateVoiceThreshold(levels) {
   if (range < MIN_CONTRAST_DECIBELS) {
     return peak - MIN_CONTRAST_DECIBELS;
   }
-  return noiseFloor + Math.min(range / 3, MAX_VOICE_MARGIN_DECIBELS);
+  const speechLevel = calculatePercentile(roomLevels, SPEECH_PERCENTILE);
+  return Math.max(
+    noiseFloor + Math.min(range / 3, MAX_VOICE_MARGIN_DECIBELS),
+    speechLevel - SPEECH_RANGE_DECIBELS,
+  );
 }
 
 /**
@@ -51,9 +68,36 @@ export function createAudioTimeline() {
     threshold = calculateVoiceThreshold(levels.slice(-CALIBRATION_FRAME_COUNT));
   }
 
+  function getLevel(frameIndex) {
+    return levels[frameIndex - frameCount + levels.length];
+  }
+
   /** Returns false for a `frameIndex` outside the history. */
   function isVoiced(frameIndex) {
-    return levels[frameIndex - frameCount + levels.length] > threshold;
+    return getLevel(frameIndex) > threshold;
+  }
+
+  /** Returns whether `frameIndex` borders on a pause and is mostly part of it. */
+  function isPartlyVoiced(frameIndex) {
+    const neighborLevels = [getLevel(frameIndex - 1), getLevel(frameIndex + 1)];
+    return (
+      Math.min(...neighborLevels) <= threshold &&
+      Math.max(...neighborLevels) - getLevel(frameIndex) >
+        PARTIAL_FRAME_DECIBELS
+    );
+  }
+
+  /** Returns whether the levels tell pauses from speech. */
+  function hasContrast() {
+    // Digital silence is a pause only once the microphone has started.
+    const startedLevels = levels.slice(levels.findIndex(isRoomLevel));
+    const countLevels = maxLevel =>
+      startedLevels.filter(level => level <= maxLevel).length;
+    const silentCount = countLevels(threshold - SILENCE_MARGIN_DECIBELS);
+    return (
+      silentCount * FRAME_MS >= MAX_BRIDGED_GAP_MS &&
+      silentCount >= countLevels(threshold) * MIN_SILENT_SHARE
+    );
   }
 
   /** Returns the first frame of the silence that ends at `endIndex`. */
@@ -85,7 +129,7 @@ export function createAudioTimeline() {
     let voicedMs = 0;
     let gapMs = isVoiced(startIndex - 1) ? 0 : Infinity;
     for (let index = startIndex; index < endIndex; index += 1) {
-      if (isVoiced(index)) {
+      if (isVoiced(index) && !isPartlyVoiced(index)) {
         voicedMs += FRAME_MS + (gapMs < MAX_BRIDGED_GAP_MS ? gapMs : 0);
         gapMs = 0;
       } else {
@@ -98,6 +142,7 @@ export function createAudioTimeline() {
   return {
     addLevel,
     isVoiced,
+    hasContrast,
     listPauses,
     getVoicedMs,
     getFrameCount: () => frameCount,

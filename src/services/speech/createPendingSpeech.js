@@ -1,11 +1,10 @@
 import { FRAME_MS } from './createAudioTimeline';
+import { createBillingMeter } from './createBillingMeter';
 import { createRecognizerProfile } from './createRecognizerProfile';
 import { createTranscript } from './createTranscript';
-import { estimateMaxSpeechMs } from './estimateMaxSpeechMs';
+import { estimateSpeechMs, SLOWEST_RATE } from './estimateSpeechMs';
 import { tokenizeText } from './tokenizeText';
 
-/** A recognizer may drop its text once it has not changed for this long. */
-const UTTERANCE_GAP_MS = 1000;
 /** The lag is an estimate, so a word may end this much later than it indicates. */
 const LAG_MARGIN_FRAME_COUNT = 2;
 
@@ -17,6 +16,7 @@ const LAG_MARGIN_FRAME_COUNT = 2;
 export function createPendingSpeech(timeline) {
   const transcript = createTranscript();
   const profile = createRecognizerProfile(timeline);
+  const measureBillableMs = createBillingMeter(timeline);
   let text = '';
   let tokens = [];
   let lastChangeIndex = 0;
@@ -41,8 +41,10 @@ export function createPendingSpeech(timeline) {
 
   function applyHypothesis(hypothesis) {
     const oldTokens = tokens;
-    const isAfterPause = getUnchangedMs() >= UTTERANCE_GAP_MS;
-    transcript.applyHypothesis({ ...hypothesis, isAfterPause });
+    transcript.applyHypothesis({
+      ...hypothesis,
+      unchangedMs: getUnchangedMs(),
+    });
     updateTokens(oldTokens);
     const replacedToken = oldTokens.find(
       (token, index) => token.key !== tokens[index]?.key,
@@ -72,7 +74,7 @@ export function createPendingSpeech(timeline) {
       token => token.arrivalIndex === tokens[0].arrivalIndex,
     );
     const maxFrameCount = Math.ceil(
-      estimateMaxSpeechMs(firstTokens) / FRAME_MS,
+      estimateSpeechMs(firstTokens, SLOWEST_RATE) / FRAME_MS,
     );
     return Math.max(emittedEndIndex, getAudioEndIndex(0) - maxFrameCount);
   }
@@ -115,9 +117,10 @@ export function createPendingSpeech(timeline) {
       tokenCount === tokens.length
         ? lastToken.changeIndex
         : getAudioEndIndex(tokenCount - 1);
-    const voicedMs = Math.min(
-      timeline.getVoicedMs(getAudioStartIndex(), endIndex),
-      estimateMaxSpeechMs(tokens.slice(0, tokenCount)),
+    const voicedMs = measureBillableMs(
+      tokens.slice(0, tokenCount),
+      getAudioStartIndex(),
+      endIndex,
     );
     const phraseText = transcript.takeText(lastToken.end);
     emittedEndIndex = Math.max(emittedEndIndex, endIndex);

@@ -7,6 +7,10 @@ const startHarness = options =>
 const SIX_SECOND_SCRIPT =
   'the night train from the coast is late, and we will wait here for it';
 
+function sendFrames(harness, levels) {
+  levels.forEach(level => harness.controls.emitAudioLevel(level));
+}
+
 describe('voicedSeconds', () => {
   it.each([
     ['a quiet room', {}, {}],
@@ -77,9 +81,79 @@ describe('voicedSeconds', () => {
 
   it('is capped by the text when a minute of noise precedes one word', async () => {
     const harness = await startHarness();
+    harness.sendSilence(1000);
     harness.sendSound(60000);
     harness.sendFinal('Hello.');
     expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it.each([0, 10])(
+    'bills no pause when speech is 3 dB above the noise, after %i muted frames',
+    async mutedCount => {
+      const harness = await startHarness({
+        segmentation: 'turn',
+        noiseDecibels: -31,
+      });
+      sendFrames(harness, new Array(mutedCount).fill(-100));
+      harness.speakScript(
+        'tomorrow | | another | | express | | arrives | | early',
+      );
+      await harness.engine.stopRecognition();
+      expect(harness.getVoicedSeconds()).toBe(2);
+    },
+  );
+
+  it('bills no pause in which noise crosses the threshold', async () => {
+    const harness = await startHarness({ segmentation: 'turn' });
+    for (let count = 1; count <= 5; count += 1) {
+      sendFrames(harness, [-44, -37, -35, -41, -36, -39, -43, -35]);
+      sendFrames(harness, [-20, -24, -22, -20]);
+      harness.sendPartial('express '.repeat(count));
+    }
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it('measures speech whose pauses a noise gate mutes', async () => {
+    const harness = await startHarness({ noiseDecibels: -120 });
+    harness.speakScript(SIX_SECOND_SCRIPT);
+    harness.sendSilence(3000);
+    expect(harness.getVoicedSeconds()).toBe(6);
+  });
+
+  it('excludes the frames that are mostly pause around each word', async () => {
+    const harness = await startHarness({ segmentation: 'turn' });
+    for (let count = 1; count <= 10; count += 1) {
+      harness.sendSilence(500);
+      sendFrames(harness, [-38, -28, -28, -28, -28, -38]);
+      harness.sendPartial('again '.repeat(count));
+    }
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(4);
+  });
+
+  it('excludes breaths in a very quiet room', async () => {
+    const harness = await startHarness({ segmentation: 'turn' });
+    for (let count = 1; count <= 5; count += 1) {
+      sendFrames(harness, [-75, -75, -55, -55, -55, -55, -75, -75]);
+      harness.sendSound(400);
+      harness.sendPartial('express '.repeat(count));
+    }
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it('measures a distant speaker after a cough near the microphone', async () => {
+    const harness = await startHarness({
+      speechDecibels: -45,
+      noiseDecibels: -65,
+    });
+    harness.sendSilence(5000);
+    sendFrames(harness, [-5, -5, -5, -5]);
+    harness.sendSilence(3000);
+    harness.speakScript(SIX_SECOND_SCRIPT);
+    harness.sendSilence(3000);
+    expect(harness.getVoicedSeconds()).toBe(6);
   });
 
   it('excludes steady noise that begins during the session', async () => {

@@ -4,6 +4,8 @@ import { startSpeechHarness } from './testUtils/createSpeechHarness';
 const startHarness = options =>
   startSpeechHarness(createFakeRecognizer, options);
 
+const LONG_SENTENCE = 'the overnight express from the coast is delayed';
+
 /** Returns a harness that has emitted `text` after a pause of 2 s, without a final. */
 async function startAfterPhrase(text) {
   const harness = await startHarness();
@@ -92,6 +94,26 @@ describe('rewritten words', () => {
     ]);
   });
 
+  it('does not repeat words that become a number and then words again', async () => {
+    const harness = await startAfterPhrase('it costs twenty five');
+    harness.sendPartial('it costs 25 for');
+    harness.sendPartial('it costs twenty five euros');
+    expect(await stopAndGetPhrases(harness)).toEqual([
+      'it costs twenty five',
+      'euros',
+    ]);
+  });
+
+  it('takes more text than its pause could hold for a rewrite', async () => {
+    const rewrittenText =
+      'gate one one nine closes before the night train leaves';
+    const harness = await startHarness({ segmentation: 'turn' });
+    harness.sendPartial('gate B 119');
+    harness.sendSound(1100);
+    harness.sendPartial(rewrittenText);
+    expect(await stopAndGetPhrases(harness)).toEqual([rewrittenText]);
+  });
+
   it('does not repeat a sentence that is omitted and restored', async () => {
     const harness = await startAfterPhrase('all right');
     harness.sendPartial('all right we will wait here');
@@ -117,6 +139,40 @@ describe('text that the recognizer drops without a final', () => {
     },
   );
 
+  it('does not repeat dropped text that returns at once', async () => {
+    const harness = await startAfterPhrase(LONG_SENTENCE);
+    harness.sendPartial('t');
+    harness.sendPartial(`${LONG_SENTENCE} again`);
+    expect(await stopAndGetPhrases(harness)).toEqual([LONG_SENTENCE, 'again']);
+  });
+
+  it('keeps dropped text that is spoken again', async () => {
+    const harness = await startAfterPhrase(LONG_SENTENCE);
+    harness.speakScript(LONG_SENTENCE);
+    expect(await stopAndGetPhrases(harness)).toEqual([
+      LONG_SENTENCE,
+      LONG_SENTENCE,
+    ]);
+  });
+
+  it('keeps an utterance that begins with a term from the previous one', async () => {
+    const harness = await startHarness({ language: 'ja' });
+    harness.sendPartial('これは新しいプラットホームの案内です');
+    harness.sendSilence(2000);
+    harness.sendPartial('プラット');
+    harness.sendPartial('プラットホームは右');
+    expect((await stopAndGetPhrases(harness)).at(-1)).toBe(
+      'プラットホームは右',
+    );
+  });
+
+  it('keeps an utterance that begins like a short one from long before', async () => {
+    const harness = await startAfterPhrase('well um');
+    harness.sendSilence(10000);
+    harness.sendPartial('well now');
+    expect(await stopAndGetPhrases(harness)).toEqual(['well um', 'well now']);
+  });
+
   it('keeps dropped words that were still pending', async () => {
     const harness = await startHarness();
     harness.speakScript('the night train from the coast is late');
@@ -140,6 +196,23 @@ describe('a final that covers only the start of the partial', () => {
     expect((await stopAndGetPhrases(harness)).join(' ')).toBe(
       'It is late. We will wait here',
     );
+  });
+
+  it('does not repeat the rest of a word that the final splits', async () => {
+    const harness = await startAfterPhrase('기차가 많이 늦었는데');
+    harness.sendFinal('기차가 많이 늦었');
+    harness.sendPartial('는데 기다려요');
+    expect(await stopAndGetPhrases(harness)).toEqual([
+      '기차가 많이 늦었는데',
+      '기다려요',
+    ]);
+  });
+
+  it('does not begin a phrase with the punctuation that the final left out', async () => {
+    const harness = await startAfterPhrase('It is late');
+    harness.sendFinal('It is late');
+    harness.sendPartial(', so we wait');
+    expect((await stopAndGetPhrases(harness)).at(-1)).toBe('so we wait');
   });
 
   it('keeps the next words when the rest does not reappear', async () => {

@@ -1,4 +1,5 @@
 import { alignTokens } from './alignTokens';
+import { isNewUtterance } from './isNewUtterance';
 import { tokenizeText } from './tokenizeText';
 
 // Only the text around the emitted offset is compared, so the cost is constant.
@@ -7,11 +8,6 @@ const OLD_CONTEXT_TOKEN_COUNT = 20;
 const NEW_CONTEXT_TOKEN_COUNT = 40;
 /** The context when the hypothesis is shorter than the emitted text. */
 const OVERFLOW_CONTEXT_TOKEN_COUNT = 80;
-/** An utterance up to this size may be rewritten entirely. */
-const SHORT_UTTERANCE_TOKEN_COUNT = 6;
-/** A smaller overlap between two hypotheses can be a coincidence. */
-const MIN_OVERLAP_TOKEN_COUNT = 4;
-const MIN_OVERLAP_SHARE = 0.25;
 const PROVISIONAL_PUNCTUATION = /[.,?!。、，？！]$/;
 
 /** Returns the tokens around `offset`, and how many of them start before it. */
@@ -26,30 +22,6 @@ function getContext(text, offset, maxBeforeCount, maxAfterCount) {
     .filter(token => token.start >= offset)
     .slice(0, maxAfterCount);
   return { tokens: [...before, ...after], beforeCount: before.length };
-}
-
-function isNewUtterance({ oldCount, newCount, matchCount, hypothesis }) {
-  const matchShare = matchCount / Math.min(oldCount, newCount);
-  if (
-    matchCount >= MIN_OVERLAP_TOKEN_COUNT &&
-    matchShare >= MIN_OVERLAP_SHARE
-  ) {
-    return false;
-  }
-  const isSimilar = matchShare >= 0.5;
-  const hasShrunk = newCount <= oldCount / 2;
-  const wasShort = oldCount <= SHORT_UTTERANCE_TOKEN_COUNT;
-  if (hypothesis.isAfterOverflow) {
-    return !isSimilar;
-  }
-  if (!hypothesis.isAfterPause) {
-    return !isSimilar && hasShrunk && !wasShort;
-  }
-  if (hypothesis.isFinal) {
-    // Number formatting can replace every word of a final.
-    return !isSimilar && !(wasShort && /\d/.test(hypothesis.text));
-  }
-  return !isSimilar || hasShrunk;
 }
 
 /**
@@ -81,23 +53,31 @@ export function matchHypothesis(oldText, emittedLength, hypothesis) {
   if (oldTokens.length === 0 || newTokens.length === 0) {
     return null;
   }
+  const oldKeys = oldTokens.map(token => token.key);
+  const newKeys = newTokens.map(token => token.key);
   const { newCounts, matchCount } = alignTokens(
-    oldTokens.map(token => token.key),
-    newTokens.map(token => token.key),
+    oldKeys,
+    newKeys,
     Math.max(0, beforeCount - emittedCount),
   );
-  const counts = { oldCount: oldTokens.length, newCount: newTokens.length };
-  if (isNewUtterance({ ...counts, matchCount, hypothesis })) {
+  const isPrefix = oldText.startsWith(text);
+  const isInnerMatch = !isPrefix && newCounts.length < emittedCount;
+  if (
+    isNewUtterance(hypothesis, { oldKeys, newKeys, matchCount, isInnerMatch })
+  ) {
     return null;
   }
   if (text.startsWith(oldText.slice(0, emittedLength))) {
     return unchangedMatch;
   }
-  if (newCounts.length < emittedCount) {
-    const overflowStart = oldTokens[newCounts.length].start;
+  if (isPrefix || isInnerMatch) {
+    // A prefix may end within a word.
+    const overflowStart = isPrefix
+      ? text.length
+      : oldTokens[newCounts.length].start;
     return {
       emittedLength: text.length,
-      overflowText: oldText.slice(overflowStart, emittedLength),
+      overflowText: oldText.slice(overflowStart, emittedLength).trim(),
     };
   }
   const lastEmittedToken = newTokens[newCounts[emittedCount - 1] - 1];
