@@ -74,6 +74,7 @@ testInBrowser(
       .waitFor();
 
     await page.reload();
+    await pressControl(page, 'Conversation', 'tab');
     await page.getByRole('button', { name: 'Setup: Market' }).waitFor();
   },
 );

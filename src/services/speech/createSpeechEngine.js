@@ -32,12 +32,10 @@ export function createSpeechEngine(recognizer) {
     emitEvent('final', { text, voicedSeconds });
   }
 
-  async function stopWithError(code) {
-    await stopRecognition();
-    // The error does not concern a recognition that has started since.
-    if (!activeRecognition) {
-      emitEvent('error', { code });
-    }
+  // The error does not wait for the last words, so that the session falls silent at once.
+  function stopWithError(code) {
+    stopRecognition();
+    emitEvent('error', { code });
   }
 
   async function startRecognition({ language, allowOnline, segmentation }) {
