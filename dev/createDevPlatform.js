@@ -6,14 +6,14 @@ import { createSamplePlayer } from './samples/createSamplePlayer';
 const SNAPSHOT_KEY = 'dev.storageSnapshot';
 const STORE_SHEET_DURATION_MS = 800;
 
-async function restoreEntries(entries) {
+async function restoreSnapshot(entries) {
   const snapshot = JSON.parse(await AsyncStorage.getItem(SNAPSHOT_KEY)) ?? {};
   for (const [databaseName, pairs] of Object.entries(snapshot)) {
     pairs.forEach(([key, value]) => entries[databaseName].set(key, value));
   }
 }
 
-function saveEntries({ ledger, userData }) {
+function writeSnapshot({ ledger, userData }) {
   const snapshot = { ledger: [...ledger], userData: [...userData] };
   return AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
 }
@@ -25,8 +25,8 @@ function saveEntries({ ledger, userData }) {
 export async function createDevPlatform() {
   const { platform, controls } = createFakePlatform();
   const { storage } = controls;
-  await restoreEntries(storage.entries);
-  storage.behavior.onWrite = () => saveEntries(storage.entries);
+  await restoreSnapshot(storage.entries);
+  storage.behavior.onWrite = () => writeSnapshot(storage.entries);
   controls.permissions.setStatuses('granted');
   controls.billing.behavior.purchaseDelayMs = STORE_SHEET_DURATION_MS;
   controls.samplePlayer = createSamplePlayer(controls);

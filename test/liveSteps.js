@@ -6,9 +6,7 @@ import {
   renderApp,
   runAction,
 } from './renderApp';
-
-// Covers the end of a turn, the translation and the start of the voice.
-const PHRASE_DELIVERY_MS = 2000;
+import { PHRASE_DELIVERY_MS } from './session/launchStores';
 
 /** Chooses `languageName` through the language button whose label starts with `labelPrefix`. */
 export async function chooseLanguage(labelPrefix, languageName) {

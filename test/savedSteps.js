@@ -4,7 +4,7 @@ import { openTab, pressControl, renderApp, runAction } from './renderApp';
 import { flushPromises, launchDataStores } from './storage/launchDataStores';
 
 /** Returns a fake phone on which an earlier launch ran `storeData(app)` with the data stores. */
-export async function createUsedPhone(storeData) {
+export async function createFakeWithStoredData(storeData) {
   const fake = createFakePlatform();
   const app = await launchDataStores(fake);
   await storeData(app);
@@ -15,7 +15,7 @@ export async function createUsedPhone(storeData) {
 
 /** Renders the app with stored `phrases` and setup `drafts`, each oldest first, and opens Saved. */
 export async function renderSaved({ phrases = [], drafts = [] } = {}) {
-  const fake = await createUsedPhone(async app => {
+  const fake = await createFakeWithStoredData(async app => {
     await app.getFavorites().saveFavorites(phrases);
     for (const draft of drafts) {
       await app.getSetups().saveSetup(draft);
@@ -45,4 +45,19 @@ export function openMinutes() {
 
 export function buySmallestPack() {
   return pressControl('Buy 60 minutes for $2.99');
+}
+
+export async function chooseMenuItem(title) {
+  await pressControl('More options');
+  await pressControl(new RegExp(`^${title}`));
+}
+
+export async function confirmDeleteAll() {
+  await chooseMenuItem('Delete all');
+  await pressControl('Delete all');
+}
+
+export async function openEditorFromHeader() {
+  await pressControl('No setup');
+  await pressControl('New setup');
 }

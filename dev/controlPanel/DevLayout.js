@@ -7,12 +7,18 @@ import {
   View,
 } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import frame from './frame.json';
 import { PANEL_COLORS } from './panelColors';
+
+const WIDE_WINDOW_MIN_WIDTH = 820;
+const PHONE_WIDTH = 390;
+const PHONE_MAX_HEIGHT = 844;
+const PHONE_RADIUS = 32;
+const PANEL_WIDTH = 360;
+const GAP = 24;
 
 /** Puts `panel` beside `app` on a wide window, and below it on a narrow one. */
 export function DevLayout({ app, panel }) {
-  const isWide = useWindowDimensions().width >= frame.wideWindowMinWidth;
+  const isWide = useWindowDimensions().width >= WIDE_WINDOW_MIN_WIDTH;
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -46,20 +52,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: frame.gap,
-    paddingVertical: frame.gap,
+    gap: GAP,
+    paddingVertical: GAP,
   },
   phone: {
-    width: frame.phoneWidth,
+    width: PHONE_WIDTH,
     height: '100%',
-    maxHeight: frame.phoneMaxHeight,
-    borderRadius: frame.phoneRadius,
+    maxHeight: PHONE_MAX_HEIGHT,
+    borderRadius: PHONE_RADIUS,
     overflow: 'hidden',
   },
   widePanel: {
-    width: frame.panelWidth,
+    width: PANEL_WIDTH,
     height: '100%',
-    maxHeight: frame.phoneMaxHeight,
+    maxHeight: PHONE_MAX_HEIGHT,
   },
   narrowApp: { flex: 1, overflow: 'hidden' },
   narrowPanel: { height: '30%' },

@@ -42,7 +42,7 @@ export function getPanelSections(controls, onReset) {
     voiceEngine,
   } = controls;
 
-  function leaveAndReturn() {
+  function cycleAppState() {
     routeMonitor.setForeground(false);
     routeMonitor.setForeground(true);
   }
@@ -50,7 +50,7 @@ export function getPanelSections(controls, onReset) {
   // The user changes a permission in system settings, outside the app.
   function changePermissions(status) {
     permissions.setStatuses(status);
-    leaveAndReturn();
+    cycleAppState();
   }
 
   return [
@@ -89,7 +89,7 @@ export function getPanelSections(controls, onReset) {
       title: 'Phone',
       buttons: [
         createAction('Incoming call', routeMonitor.emitInterruption),
-        createAction('Background and return', leaveAndReturn),
+        createAction('Background and return', cycleAppState),
         createToggle('Offline', network, 'isAvailable', false, true),
       ],
     },

@@ -82,7 +82,6 @@ export function createFakeBilling({ network }) {
     behavior,
     transactions,
     unfinishedTransactions,
-    pendingProductIds,
     addTransaction,
     replayTransaction,
     getListenerCount: emitter.getListenerCount,

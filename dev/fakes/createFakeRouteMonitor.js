@@ -17,7 +17,6 @@ export function createFakeRouteMonitor() {
     'foreground',
   ]);
   const behavior = {
-    hasHeadsetMic: true,
     /** True keeps the phone microphone in use when the headset's is selected. */
     ignoresInputSelection: false,
     selectErrorCode: null,
@@ -29,7 +28,7 @@ export function createFakeRouteMonitor() {
   let isForeground = true;
 
   function isHeadsetMicAvailable() {
-    return behavior.hasHeadsetMic && systemOutput.type !== 'speaker';
+    return systemOutput.type !== 'speaker';
   }
 
   function getRoute() {

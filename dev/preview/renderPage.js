@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const frame = require('../controlPanel/frame.json');
 const { BUNDLE_PATH } = require('./fetchBundle');
 
 const FONT_DIRECTORY = path.join(__dirname, '../../src/assets/fonts');
@@ -14,25 +13,7 @@ function renderFontFace(fileName) {
   return `@font-face { font-family: '${family}'; src: url('/fonts/${fileName}'); }`;
 }
 
-// react-native-web appends each Modal to <body> in a bare <div>. The transform
-// makes that <div> the containing block of the modal's fixed-position content.
-const MODAL_FRAME_CSS = `
-  @media (min-width: ${frame.wideWindowMinWidth}px) {
-    body > div:not([id], [style]) {
-      position: fixed;
-      top: 50%;
-      left: calc(50% - ${(frame.phoneWidth + frame.gap + frame.panelWidth) / 2}px);
-      width: ${frame.phoneWidth}px;
-      height: min(${frame.phoneMaxHeight}px, 100% - ${2 * frame.gap}px);
-      transform: translateY(-50%);
-      border-radius: ${frame.phoneRadius}px;
-      overflow: clip;
-    }
-    body > div:empty { pointer-events: none; }
-  }`;
-
-/** Returns the preview's HTML. With `isPanelHidden`, the app fills the window. */
-function renderPage({ isPanelHidden }) {
+function renderPage() {
   return `<!doctype html>
 <html lang="en">
   <head>
@@ -47,7 +28,6 @@ function renderPage({ isPanelHidden }) {
       input, textarea { outline: none; }
       #root { display: flex; }
       #status { margin: auto; padding: 24px; font: 15px sans-serif; }
-      ${isPanelHidden ? '' : MODAL_FRAME_CSS}
     </style>
   </head>
   <body>

@@ -46,15 +46,13 @@ function createReporter() {
 }
 
 function handlePageRequest(request, response, next) {
-  const { pathname, searchParams } = new URL(request.url, `http://${HOST}`);
+  const { pathname } = new URL(request.url, `http://${HOST}`);
   const fontFileName = getFontFileNames().find(
     name => pathname === `/fonts/${name}`,
   );
   if (pathname === '/') {
     response.setHeader('Content-Type', 'text/html; charset=utf-8');
-    response.end(
-      renderPage({ isPanelHidden: searchParams.get('panel') === 'hidden' }),
-    );
+    response.end(renderPage());
   } else if (fontFileName) {
     response.setHeader('Content-Type', 'font/ttf');
     response.end(fs.readFileSync(path.join(FONT_DIRECTORY, fontFileName)));

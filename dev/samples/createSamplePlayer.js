@@ -1,6 +1,6 @@
 import { getSampleLines } from './talks';
 
-const LEAD_IN_MS = 700;
+const START_DELAY_MS = 700;
 const LINE_GAP_MS = 1300;
 const NOISE_DURATION_MS = 30000;
 const CHARACTER_DURATION_MS = 75;
@@ -68,7 +68,7 @@ export function createSamplePlayer({ recognizer, routeMonitor }) {
     recognizer.simulateSpeech('', NOISE_DURATION_MS);
   }
 
-  recognizer.behavior.onStart = () => scheduleAutoplay(LEAD_IN_MS);
+  recognizer.behavior.onStart = () => scheduleAutoplay(START_DELAY_MS);
 
   // A session releases the route when it stops, so the next one starts at line 0.
   routeMonitor.addHardwareListener(() => {

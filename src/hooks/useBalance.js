@@ -1,6 +1,6 @@
 import { LOW_BALANCE_SECONDS } from '../constants/minutes';
 import { useAppStore } from '../context/AppContext';
-import { formatDuration } from '../utils/formatDuration';
+import { formatMinutesAndSeconds } from '../utils/formatMinutesAndSeconds';
 
 /** Returns the balance as mm:ss `text`, with its `level` (`remaining`, `low` or `empty`) and `tone`. */
 export function useBalance() {
@@ -9,7 +9,7 @@ export function useBalance() {
   if (loadStatus !== 'ready') {
     return { text: '--:--', level: 'remaining', tone: 'primary' };
   }
-  const text = formatDuration(balanceSeconds);
+  const text = formatMinutesAndSeconds(balanceSeconds);
   if (balanceSeconds === 0) {
     return { text, level: 'empty', tone: 'danger' };
   }

@@ -21,7 +21,7 @@ export function createPermissions() {
   // Android's check cannot tell a refusal from a permission that was never requested.
   const refusedPermissions = new Set();
 
-  async function checkPermission(permission) {
+  async function readPermissionStatus(permission) {
     const result = await check(permission);
     if (result === RESULTS.GRANTED) {
       return 'granted';
@@ -32,7 +32,7 @@ export function createPermissions() {
     return isRequestable ? 'undetermined' : 'denied';
   }
 
-  async function requestPermission(permission) {
+  async function promptForPermission(permission) {
     if ((await request(permission)) === RESULTS.GRANTED) {
       return 'granted';
     }
@@ -50,8 +50,8 @@ export function createPermissions() {
   }
 
   return normalizeErrors({
-    getPermissionStatuses: () => collectStatuses(checkPermission),
-    requestPermissions: () => collectStatuses(requestPermission),
+    getPermissionStatuses: () => collectStatuses(readPermissionStatus),
+    requestPermissions: () => collectStatuses(promptForPermission),
     async openSettings() {
       await openSettings();
       // "Ask every time" in Android's settings makes a permission requestable again.

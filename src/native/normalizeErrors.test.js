@@ -3,10 +3,10 @@ import { normalizeErrors } from './normalizeErrors';
 function createFailingMethods(cause) {
   return normalizeErrors(
     {
-      download: () => Promise.reject(cause),
-      translate: () => Promise.reject(cause),
+      downloadModel: () => Promise.reject(cause),
+      translateText: () => Promise.reject(cause),
     },
-    { download: ['offline'] },
+    { downloadModel: ['offline'] },
   );
 }
 
@@ -18,30 +18,30 @@ it('forwards the arguments and the result', async () => {
 });
 
 it('keeps a code that the method lists', async () => {
-  const { download } = createFailingMethods({ code: 'offline' });
-  await expect(download()).rejects.toMatchObject({ code: 'offline' });
+  const { downloadModel } = createFailingMethods({ code: 'offline' });
+  await expect(downloadModel()).rejects.toMatchObject({ code: 'offline' });
 });
 
 it('maps a code that only another method lists to failed', async () => {
-  const { translate } = createFailingMethods({ code: 'offline' });
-  await expect(translate()).rejects.toMatchObject({ code: 'failed' });
+  const { translateText } = createFailingMethods({ code: 'offline' });
+  await expect(translateText()).rejects.toMatchObject({ code: 'failed' });
 });
 
 it('omits the platform message, which can quote user text', async () => {
-  const { translate } = createFailingMethods(
+  const { translateText } = createFailingMethods(
     new Error('Cannot translate "my diagnosis"'),
   );
-  await expect(translate()).rejects.toThrow(
-    /^translate rejected with code "failed"$/,
+  await expect(translateText()).rejects.toThrow(
+    /^translateText rejected with code "failed"$/,
   );
 });
 
 it('turns a synchronous exception into a rejection with its cause', async () => {
   const cause = new TypeError('undefined is not a function');
-  const { speak } = normalizeErrors({
-    speak() {
+  const { speakText } = normalizeErrors({
+    speakText() {
       throw cause;
     },
   });
-  await expect(speak()).rejects.toMatchObject({ code: 'failed', cause });
+  await expect(speakText()).rejects.toMatchObject({ code: 'failed', cause });
 });

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../constants/languages';
 import { parseLanguageTag } from './parseLanguageTag';
 
-const USUAL_REGION_BY_LANGUAGE = {
+const DEFAULT_REGION_BY_LANGUAGE = {
   ar: 'SA',
   de: 'DE',
   en: 'US',
@@ -35,7 +35,7 @@ function getReadableName({ id, name, language }, index) {
 }
 
 /**
- * Returns the `nativeVoices` that speak `language`, its usual region first. Other
+ * Returns the `nativeVoices` that speak `language`, its default region first. Other
  * regions are named, because iOS reuses a voice's name across regions.
  */
 export function selectVoices(nativeVoices, language) {
@@ -44,17 +44,17 @@ export function selectVoices(nativeVoices, language) {
     .filter(voice => voice.language === language && !isCantonese(voice))
     // Android returns an unordered set, and the numbers in names must be stable.
     .sort((first, second) => (first.id < second.id ? -1 : 1));
-  const hasUsualRegion = ({ region }) =>
-    region === null || region === USUAL_REGION_BY_LANGUAGE[language];
+  const hasDefaultRegion = ({ region }) =>
+    region === null || region === DEFAULT_REGION_BY_LANGUAGE[language];
 
   return [
-    ...voices.filter(hasUsualRegion),
-    ...voices.filter(voice => !hasUsualRegion(voice)),
+    ...voices.filter(hasDefaultRegion),
+    ...voices.filter(voice => !hasDefaultRegion(voice)),
   ].map((voice, index) => {
     const name = getReadableName(voice, index);
     return {
       id: voice.id,
-      name: hasUsualRegion(voice) ? name : `${name} (${voice.region})`,
+      name: hasDefaultRegion(voice) ? name : `${name} (${voice.region})`,
       language,
       quality: voice.quality,
     };

@@ -23,7 +23,7 @@ it('returns only the voices of the language, with its app code', () => {
   expect(voices).toEqual([{ ...xander, language: 'nl' }]);
 });
 
-it('lists the usual region first and names the other regions', () => {
+it('lists the default region first and names the other regions', () => {
   const voices = [
     createIosVoice('Eddy', 'en-GB'),
     createIosVoice('Eddy', 'en-US'),

@@ -7,8 +7,9 @@ function handlePreferencesChange(stores, preferences, previous) {
     session.stopOnlineSession();
   }
   const mode = selectActiveMode(session);
-  const hasChanged = key => preferences[mode][key] !== previous[mode][key];
-  if (mode && ['inputMic', 'outputRoute'].some(hasChanged)) {
+  const isSettingChanged = key =>
+    preferences[mode][key] !== previous[mode][key];
+  if (mode && ['inputMic', 'outputRoute'].some(isSettingChanged)) {
     session.applyRouteSettings();
   }
 }
@@ -55,11 +56,11 @@ export function connectStores(platform, stores, playbackQueue) {
     }),
     stores.session.subscribe((session, previous) => {
       // Nothing is announced into the microphone, so a screen reader user feels it open.
-      const hasOpenedSilently =
+      const needsMicrophoneHaptic =
         session.isMicrophoneOpen &&
         !previous.isMicrophoneOpen &&
         stores.device.getState().isScreenReaderEnabled;
-      if (isTurnChanged(session, previous) || hasOpenedSilently) {
+      if (isTurnChanged(session, previous) || needsMicrophoneHaptic) {
         device.triggerHaptic('light');
       }
     }),

@@ -1,6 +1,4 @@
 import {
-  createDraft,
-  createPhrase,
   flushPromises,
   getSourceTexts,
   launchDataStores,
@@ -8,6 +6,7 @@ import {
   relaunchDataStores,
   startDataStores,
 } from '../../test/storage/launchDataStores';
+import { createDraft, createPhrase } from '../../test/testData';
 
 const LITERAL_TEXT = '{{count}} $t(x) <b> "a" (.*\r\n\tمرحبا 👍🏽';
 const LABELS = {

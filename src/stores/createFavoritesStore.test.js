@@ -1,6 +1,4 @@
 import {
-  createPhrase,
-  createPhrases,
   getSourceTexts,
   launchDataStores,
   relaunchDataStores,
@@ -10,6 +8,7 @@ import {
   MAX_FAVORITE_COUNT,
   MAX_FAVORITE_TEXT_LENGTH,
 } from '../constants/limits';
+import { createPhrase, createPhrases } from '../../test/testData';
 
 let app;
 
@@ -87,15 +86,33 @@ it('restores a deleted favorite at its index', async () => {
   expect(relaunched.getFavorites().favorites).toEqual(favorites);
 });
 
-it('changes nothing when a save or a delete fails', async () => {
-  await saveTexts('uno');
-  const { favorites, deleteFavorite } = app.getFavorites();
-  app.controls.storage.behavior.failingWrites = ['userData'];
-  const error = { code: 'writeFailed' };
-  await expect(saveTexts('dos')).rejects.toMatchObject(error);
-  await expect(deleteFavorite(favorites[0].id)).rejects.toMatchObject(error);
-  expect(app.getFavorites().favorites).toBe(favorites);
-  expect(app.getFavorites().findFavorite(createPhrase('dos'))).toBeUndefined();
+describe('a failed write', () => {
+  let favorites;
+
+  beforeEach(async () => {
+    await saveTexts('uno');
+    ({ favorites } = app.getFavorites());
+    app.controls.storage.behavior.failingWrites = ['userData'];
+  });
+
+  it('rejects a save and changes nothing', async () => {
+    await expect(saveTexts('dos')).rejects.toMatchObject({
+      code: 'writeFailed',
+    });
+
+    expect(app.getFavorites().favorites).toBe(favorites);
+    expect(
+      app.getFavorites().findFavorite(createPhrase('dos')),
+    ).toBeUndefined();
+  });
+
+  it('rejects a delete and changes nothing', async () => {
+    await expect(
+      app.getFavorites().deleteFavorite(favorites[0].id),
+    ).rejects.toMatchObject({ code: 'writeFailed' });
+
+    expect(app.getFavorites().favorites).toBe(favorites);
+  });
 });
 
 it('never runs a save that timed out behind a slow write', async () => {

@@ -62,7 +62,7 @@ export function createSessionStore(platform, stores, playbackQueue) {
       );
     }
 
-    function handleStop(stopReason, errorCode, sessionReleased) {
+    function handleSessionStop(stopReason, errorCode, sessionReleased) {
       activeSession = null;
       releasePromise = sessionReleased.then(() => set({ isFinishing: false }));
       set({ isFinishing: true });
@@ -93,7 +93,7 @@ export function createSessionStore(platform, stores, playbackQueue) {
         onChange: set,
         onPhraseChange: phrase =>
           set({ phrases: upsertPhrase(get().phrases, phrase) }),
-        onStop: handleStop,
+        onStop: handleSessionStop,
       });
       sessions.push(activeSession);
       platform.device.triggerHaptic('light');

@@ -1,9 +1,9 @@
 import {
-  createDraft,
   launchDataStores,
   relaunchDataStores,
 } from '../../test/storage/launchDataStores';
 import { MAX_SETUP_COUNT } from '../constants/limits';
+import { createDraft } from '../../test/testData';
 
 let app;
 let setup;
@@ -43,21 +43,30 @@ describe('saving', () => {
     ).rejects.toMatchObject({ code: 'writeFailed' });
     expect(app.getSetups().setups).toEqual([setup]);
   });
+});
 
-  it('refuses a new setup at the limit, but allows an edit', async () => {
-    const { saveSetup } = app.getSetups();
+it('deletes a setup permanently', async () => {
+  await app.getSetups().deleteSetup(setup.id);
+  expect((await relaunchDataStores(app)).getSetups().setups).toEqual([]);
+});
+
+describe('at the setup limit', () => {
+  beforeEach(async () => {
     for (let count = 1; count < MAX_SETUP_COUNT; count += 1) {
-      await saveSetup(createDraft());
+      await app.getSetups().saveSetup(createDraft());
     }
-    await expect(saveSetup(createDraft())).rejects.toMatchObject({
-      code: 'limitReached',
-    });
-    expect(await saveSetup({ ...setup, speed: 2 })).toMatchObject({ speed: 2 });
   });
 
-  it('deletes a setup permanently', async () => {
-    await app.getSetups().deleteSetup(setup.id);
-    expect((await relaunchDataStores(app)).getSetups().setups).toEqual([]);
+  it('refuses a new setup', async () => {
+    await expect(
+      app.getSetups().saveSetup(createDraft()),
+    ).rejects.toMatchObject({ code: 'limitReached' });
+  });
+
+  it('allows an edit', async () => {
+    await expect(
+      app.getSetups().saveSetup({ ...setup, speed: 2 }),
+    ).resolves.toMatchObject({ speed: 2 });
   });
 });
 

@@ -1,5 +1,5 @@
 import {
-  hasAllPermissions,
+  isEveryPermissionGranted,
   waitForForeground,
 } from '../services/session/permissions';
 import { readRequiredModels, readStartBlocker } from './readStartBlocker';
@@ -19,7 +19,7 @@ export async function prepareSessionStart(
   ]);
   const { permissions, requestPermissions } = stores.device.getState();
   const canStart = !isCancelled() && !readStartBlocker(stores, mode);
-  if (canStart && !hasAllPermissions(permissions)) {
+  if (canStart && !isEveryPermissionGranted(permissions)) {
     await requestPermissions();
     await waitForForeground(platform.routeMonitor);
   }

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { expectBalance } from '../liveSteps';
 import { pressControl, renderApp, runAction } from '../renderApp';
-import { buySmallestPack, createUsedPhone, openMinutes } from '../savedSteps';
+import {
+  buySmallestPack,
+  createFakeWithStoredData,
+  openMinutes,
+} from '../savedSteps';
 import { recordUsage } from '../storage/launchDataStores';
 
 it('check 1: shows 20:00 and one starter entry on the first launch', async () => {
@@ -14,7 +18,7 @@ it('check 1: shows 20:00 and one starter entry on the first launch', async () =>
 });
 
 it('check 11: credits a pack once, and enables Start', async () => {
-  const fake = await createUsedPhone(app => recordUsage(app, 1200));
+  const fake = await createFakeWithStoredData(app => recordUsage(app, 1200));
   const { controls } = await renderApp(fake);
   expectBalance('00:00');
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();

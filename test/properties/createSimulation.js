@@ -73,9 +73,16 @@ export function createSimulation() {
 
   function startMonitors(stores) {
     monitors = Object.entries(MONITOR_BY_INVARIANT).map(([name, monitor]) => {
-      const check = (isSatisfied, detail) =>
+      const checkInvariant = (isSatisfied, detail) =>
         isSatisfied || violations.add(`Invariant "${name}" failed: ${detail}`);
-      return monitor({ platform, controls, stores, observer, history, check });
+      return monitor({
+        platform,
+        controls,
+        stores,
+        observer,
+        history,
+        checkInvariant,
+      });
     });
     observer.addCallListener('speakText', checkEvent);
   }

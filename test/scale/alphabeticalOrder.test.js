@@ -1,9 +1,6 @@
 import { searchFavorites } from '../../src/services/favorites/searchFavorites';
-import {
-  createPhrase,
-  createPhrases,
-  launchDataStores,
-} from '../storage/launchDataStores';
+import { launchDataStores } from '../storage/launchDataStores';
+import { createPhrase, createPhrases } from '../testData';
 
 function listAlphabetically({ getFavorites }) {
   return searchFavorites(getFavorites().favorites, '', 'alphabetical');

@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { startInterpreter } from '../liveSteps';
 import { openTab, pressControl, renderApp, runAction } from '../renderApp';
 import {
-  createPhrases,
   launchDataStores,
   recordUsageEntries,
 } from '../storage/launchDataStores';
+import { createPhrases } from '../testData';
+import { openMinutes } from '../savedSteps';
 
 const ITEM_COUNT = 200;
 const MAX_MOUNTED_ROW_COUNT = 25;
 
-function expectFewRows(text) {
+function expectVirtualizedRows(text) {
   expect(screen.getAllByText(text).length).toBeLessThanOrEqual(
     MAX_MOUNTED_ROW_COUNT,
   );
@@ -29,14 +30,14 @@ async function startLongSession() {
 it('mounts few rows of a long session', async () => {
   await startLongSession();
   expect(screen.getByText('Frase 199 de la charla.')).toBeOnTheScreen();
-  expectFewRows(/^Frase /);
+  expectVirtualizedRows(/^Frase /);
 });
 
 it('mounts few rows of a long review', async () => {
   await startLongSession();
   await pressControl('Stop');
   expect(screen.getByText(String(ITEM_COUNT))).toBeOnTheScreen();
-  expectFewRows(/^Frase /);
+  expectVirtualizedRows(/^Frase /);
 });
 
 it('mounts few rows of many favorites', async () => {
@@ -44,7 +45,7 @@ it('mounts few rows of many favorites', async () => {
   await app.getFavorites().saveFavorites(createPhrases(ITEM_COUNT));
   await renderApp(app);
   await openTab('Saved');
-  expectFewRows(/^Frase /);
+  expectVirtualizedRows(/^Frase /);
 });
 
 it('mounts few rows of a long usage log', async () => {
@@ -53,6 +54,6 @@ it('mounts few rows of a long usage log', async () => {
     await recordUsageEntries(app, 1, `session-${index}`);
   }
   await renderApp(app);
-  await pressControl(/^Minutes left/);
-  expectFewRows('−1 s');
+  await openMinutes();
+  expectVirtualizedRows('−1 s');
 });

@@ -8,7 +8,11 @@ import {
   renderApp,
   runAction,
 } from '../renderApp';
-import { buySmallestPack, createUsedPhone, openMinutes } from '../savedSteps';
+import {
+  buySmallestPack,
+  createFakeWithStoredData,
+  openMinutes,
+} from '../savedSteps';
 import { recordUsage } from '../storage/launchDataStores';
 
 async function renderMinutes(fake) {
@@ -23,8 +27,8 @@ function renderWithBilling(behavior) {
   return renderMinutes(fake);
 }
 
-function createPhoneWithSessions(sessionCount) {
-  return createUsedPhone(async app => {
+function createFakeWithSessions(sessionCount) {
+  return createFakeWithStoredData(async app => {
     app.controls.billing.addTransaction('minutes_600');
     await app.getData().refreshPurchases();
     for (let index = 0; index < sessionCount; index += 1) {
@@ -47,7 +51,7 @@ describe('balance', () => {
     'after %i seconds of usage reads "%s" and %s',
     async (seconds, label, balance) => {
       await renderMinutes(
-        await createUsedPhone(app => recordUsage(app, seconds)),
+        await createFakeWithStoredData(app => recordUsage(app, seconds)),
       );
 
       expect(screen.getByText(label)).toBeOnTheScreen();
@@ -171,7 +175,7 @@ describe('purchase', () => {
 describe('log', () => {
   it('shows a session as one row with its mode, date and seconds', async () => {
     jest.setSystemTime(new Date(2027, 0, 9, 16, 2));
-    const fake = await createUsedPhone(app => {
+    const fake = await createFakeWithStoredData(app => {
       recordUsage(app, 20);
       recordUsage(app, 4);
     });
@@ -184,7 +188,7 @@ describe('log', () => {
   });
 
   it('loads 3,000 sessions one page at a time', async () => {
-    await renderMinutes(await createPhoneWithSessions(3000));
+    await renderMinutes(await createFakeWithSessions(3000));
     expect(getLogList().props.data).toHaveLength(20);
 
     await scrollToLogEnd();
@@ -192,9 +196,7 @@ describe('log', () => {
   });
 
   it('retries a page that cannot be read', async () => {
-    const { controls } = await renderMinutes(
-      await createPhoneWithSessions(130),
-    );
+    const { controls } = await renderMinutes(await createFakeWithSessions(130));
     controls.storage.behavior.failingReads = ['ledger'];
     await scrollToLogEnd();
     expect(screen.getByText('Couldn’t load your usage.')).toBeOnTheScreen();

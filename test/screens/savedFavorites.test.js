@@ -11,7 +11,7 @@ import {
   getTab,
 } from '../renderApp';
 import { deleteFirstFavorite, renderSaved } from '../savedSteps';
-import { createPhrase, createPhrases } from '../storage/launchDataStores';
+import { createPhrase, createPhrases } from '../testData';
 
 const PHRASES = [
   createPhrase('Buenos días', 'Good morning'),
@@ -86,14 +86,20 @@ it.each(['{{count}}', '$t(x)', '<b>', '"a" \'b\'', '(.*'])(
   },
 );
 
-it('mounts few of 10,000 favorites, and finds the oldest', async () => {
-  await renderSaved({ phrases: createPhrases(10000) });
-  expect(screen.getAllByRole('button', { name: 'Speak' }).length).toBeLessThan(
-    30,
-  );
+describe('with 10,000 favorites', () => {
+  beforeEach(() => renderSaved({ phrases: createPhrases(10000) }));
 
-  await typeText('Search favorites', 'frase 0');
-  expect(screen.getByText('Frase 0')).toBeOnTheScreen();
+  it('mounts fewer than 30 rows', () => {
+    expect(
+      screen.getAllByRole('button', { name: 'Speak' }).length,
+    ).toBeLessThan(30);
+  });
+
+  it('finds the oldest', async () => {
+    await typeText('Search favorites', 'frase 0');
+
+    expect(screen.getByText('Frase 0')).toBeOnTheScreen();
+  });
 });
 
 it('speaks the translation of a tapped favorite', async () => {

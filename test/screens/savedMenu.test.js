@@ -1,27 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { expectBalance, pressStart } from '../liveSteps';
 import { openTab, pressControl, relaunchApp, renderApp } from '../renderApp';
-import { createUsedPhone, renderSaved } from '../savedSteps';
 import {
-  createDraft,
-  createPhrase,
-  recordUsage,
-} from '../storage/launchDataStores';
+  chooseMenuItem,
+  confirmDeleteAll,
+  createFakeWithStoredData,
+  renderSaved,
+} from '../savedSteps';
+import { recordUsage } from '../storage/launchDataStores';
+import { createDraft, createPhrase } from '../testData';
 
 const SAVED_DATA = {
   phrases: [createPhrase('Hola', 'Hello')],
   drafts: [createDraft()],
 };
-
-async function chooseMenuItem(title) {
-  await pressControl('More options');
-  await pressControl(new RegExp(`^${title}`));
-}
-
-async function confirmDeleteAll() {
-  await chooseMenuItem('Delete all');
-  await pressControl('Delete all');
-}
 
 describe('Export', () => {
   it('is disabled when nothing is saved', async () => {
@@ -98,7 +90,7 @@ describe('Delete all', () => {
 
   it('keeps the balance across a relaunch', async () => {
     const fake = await renderApp(
-      await createUsedPhone(app => recordUsage(app, 60)),
+      await createFakeWithStoredData(app => recordUsage(app, 60)),
     );
     await openTab('Saved');
     await confirmDeleteAll();
@@ -117,7 +109,7 @@ describe('Delete all', () => {
   });
 
   it('confirms in the interface language that the reset restores', async () => {
-    const fake = await createUsedPhone(app =>
+    const fake = await createFakeWithStoredData(app =>
       app.getPreferences().updatePreferences({ uiLanguage: 'nl' }),
     );
     await renderApp(fake);

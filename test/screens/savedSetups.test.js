@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { chooseLanguage } from '../liveSteps';
 import { openTab, pressControl, relaunchApp, getTab } from '../renderApp';
 import { renderSetups } from '../savedSteps';
-import { createDraft } from '../storage/launchDataStores';
+import { createDraft } from '../testData';
 
 function expectButton(name) {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();

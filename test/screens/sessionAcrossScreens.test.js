@@ -11,11 +11,14 @@ import {
 } from '../renderApp';
 import {
   buySmallestPack,
-  createUsedPhone,
+  confirmDeleteAll,
+  createFakeWithStoredData,
+  openEditorFromHeader,
   openMinutes,
   renderSetups,
 } from '../savedSteps';
-import { createDraft, recordUsage } from '../storage/launchDataStores';
+import { recordUsage } from '../storage/launchDataStores';
+import { createDraft } from '../testData';
 
 const GREETING = 'Bienvenidos a la Alhambra.';
 const TRANSLATION = 'Welcome to the Alhambra.';
@@ -44,7 +47,7 @@ it('closes a sheet that Review has covered', async () => {
 
 it('continues with the phrases after buying minutes from Review', async () => {
   const app = await startInterpreter(
-    await createUsedPhone(data => recordUsage(data, 1199)),
+    await createFakeWithStoredData(data => recordUsage(data, 1199)),
   );
   await speakPhrase(app, GREETING);
   await advanceTime(3000);
@@ -61,17 +64,14 @@ it('keeps the phrases when Delete all fails', async () => {
   await speakPhrase(app, GREETING);
   app.controls.storage.behavior.failingWrites = ['userData'];
   await openTab('Saved');
-  await pressControl('More options');
-  await pressControl(/^Delete all/);
-  await pressControl('Delete all');
+  await confirmDeleteAll();
   await openTab(/^Interpreter/);
   expect(screen.getByText(TRANSLATION)).toBeOnTheScreen();
 });
 
 it('applies a setup that is created from the header', async () => {
   await renderApp();
-  await pressControl('No setup');
-  await pressControl('New setup');
+  await openEditorFromHeader();
   await typeText('Name', 'Tour');
   await pressControl('Save setup');
   expect(screen.getByRole('button', { name: 'Setup: Tour' })).toBeOnTheScreen();

@@ -10,8 +10,8 @@ import {
   typeText,
   increaseSpeed,
 } from '../renderApp';
-import { renderSetups } from '../savedSteps';
-import { createDraft } from '../storage/launchDataStores';
+import { openEditorFromHeader, renderSetups } from '../savedSteps';
+import { createDraft } from '../testData';
 
 async function renderNewSetup(...drafts) {
   const fake = await renderSetups(...drafts);
@@ -25,12 +25,7 @@ async function renderEditedSetup(changes) {
   return fake;
 }
 
-async function openEditorFromHeader() {
-  await pressControl('No setup');
-  await pressControl('New setup');
-}
-
-async function chooseOnWheel(title, value) {
+async function choosePickerValue(title, value) {
   await pressControl(new RegExp(`^${title},`));
   const wheel = screen.getAllByLabelText(title).at(-1);
   await runAction(() => fireEvent(wheel, 'valueChange', value));
@@ -49,8 +44,8 @@ it('stores every field of a new setup, and returns to Saved', async () => {
   const fake = await renderNewSetup();
   await typeText('Name', ' Lecture ');
   await chooseLanguage('Translate from', 'German');
-  await chooseOnWheel('Microphone', 'headset');
-  await chooseOnWheel('Listen on', 'bluetooth');
+  await choosePickerValue('Microphone', 'headset');
+  await choosePickerValue('Listen on', 'bluetooth');
   await pressControl(/^Voice,/);
   await pressControl(/^Sam/, 'radio');
   await pressControl('Close');
@@ -114,7 +109,7 @@ it.each([
   ['translate', []],
 ])('shows only the fields that %s uses', async (mode, expectedTitles) => {
   await renderNewSetup();
-  await chooseOnWheel('Mode', mode);
+  await choosePickerValue('Mode', mode);
 
   const titles = screen.queryAllByText(
     /^(Microphone|Listen on|Catch-up|Auto-turn)$/,
@@ -124,10 +119,10 @@ it.each([
 
 it('keeps the route across a change of mode and back', async () => {
   await renderEditedSetup();
-  await chooseOnWheel('Mode', 'conversation');
+  await choosePickerValue('Mode', 'conversation');
   expect(queryButton('Listen on, Loudspeaker')).toBeOnTheScreen();
 
-  await chooseOnWheel('Mode', 'interpreter');
+  await choosePickerValue('Mode', 'interpreter');
   expect(queryButton('Listen on, Bluetooth earphones')).toBeOnTheScreen();
 });
 
@@ -182,7 +177,7 @@ describe('refusal', () => {
       sourceLang: 'detect',
       targetLang: 'es',
     });
-    await chooseOnWheel('Mode', 'interpreter');
+    await choosePickerValue('Mode', 'interpreter');
     await pressControl('Save setup');
 
     expect(

@@ -9,6 +9,7 @@ import {
   translateInput,
   waitForTranslation,
 } from '../translateSteps';
+import { confirmDeleteAll } from '../savedSteps';
 
 const getInput = () => screen.getByLabelText(INPUT_LABEL);
 
@@ -78,9 +79,7 @@ describe('typed text', () => {
     await translateInput(GERMAN_TEXT);
     await pressControl('Save', 'checkbox');
     await openTab('Saved');
-    await pressControl('More options');
-    await pressControl(/^Delete all/);
-    await pressControl('Delete all');
+    await confirmDeleteAll();
     await openTab('Translate');
 
     expect(getInput()).toHaveDisplayValue('');

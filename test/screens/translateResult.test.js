@@ -8,21 +8,21 @@ import {
   translateInput,
 } from '../translateSteps';
 
-async function showResult(fake) {
+async function renderTranslation(fake) {
   const app = await openTranslate(fake);
   await translateInput(GERMAN_TEXT);
   return app;
 }
 
 it('speaks the translation', async () => {
-  const { controls } = await showResult();
+  const { controls } = await renderTranslation();
   await pressControl('Speak');
 
   expect(controls.voiceEngine.getActiveUtterance().text).toBe(ENGLISH_TEXT);
 });
 
 it.each(['Stop', 'Clear text'])('ends speech on %s', async buttonName => {
-  const { controls } = await showResult();
+  const { controls } = await renderTranslation();
   await pressControl('Speak');
   await advanceTime(500);
   await pressControl(buttonName);
@@ -33,14 +33,14 @@ it.each(['Stop', 'Clear text'])('ends speech on %s', async buttonName => {
 it('reports a missing voice on Speak', async () => {
   const fake = createFakePlatform();
   fake.controls.voiceEngine.behavior.languagesWithoutVoice = ['en'];
-  await showResult(fake);
+  await renderTranslation(fake);
   await pressControl('Speak');
 
   expect(screen.getByText(/^No English voice is installed/)).toBeOnTheScreen();
 });
 
 it('copies the translation, and confirms it', async () => {
-  const { controls } = await showResult();
+  const { controls } = await renderTranslation();
   await pressControl('Copy');
 
   expect(controls.device.clipboardText).toBe(ENGLISH_TEXT);
@@ -48,7 +48,7 @@ it('copies the translation, and confirms it', async () => {
 });
 
 it('removes the favorite on a second press of Save', async () => {
-  await showResult();
+  await renderTranslation();
   await pressControl('Save', 'checkbox');
   await pressControl('Saved', 'checkbox');
   await openTab('Saved');
@@ -57,7 +57,7 @@ it('removes the favorite on a second press of Save', async () => {
 });
 
 it('reports a failed save, and keeps the result unsaved', async () => {
-  const { controls } = await showResult();
+  const { controls } = await renderTranslation();
   controls.storage.behavior.failingWrites = ['userData'];
   await pressControl('Save', 'checkbox');
 
@@ -66,7 +66,7 @@ it('reports a failed save, and keeps the result unsaved', async () => {
 });
 
 it('shows the translation full screen until it is closed', async () => {
-  await showResult();
+  await renderTranslation();
   await pressControl('Show full screen');
   expect(
     within(screen.getByLabelText('English')).getByText(ENGLISH_TEXT),
@@ -80,7 +80,7 @@ it('shows the translation full screen until it is closed', async () => {
 it('credits Google Translate beside a result on Android', async () => {
   const fake = createFakePlatform();
   fake.platform.device.vendor = 'google';
-  await showResult(fake);
+  await renderTranslation(fake);
 
   expect(screen.getByText('Powered by Google Translate')).toBeOnTheScreen();
 });

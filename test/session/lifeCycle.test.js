@@ -13,19 +13,10 @@ import {
   startSession,
   stopSession,
 } from './launchStores';
+import { createDraft } from '../testData';
 
 const [FIRST_TEXT, SECOND_TEXT] = SPANISH_TEXTS;
-const SETUP = {
-  id: 'setup-1',
-  mode: 'interpreter',
-  sourceLang: 'it',
-  targetLang: 'en',
-  inputMic: 'phone',
-  outputRoute: 'automatic',
-  voiceId: null,
-  speed: 1.25,
-  catchUp: true,
-};
+const SETUP = createDraft({ id: 'setup-1', outputRoute: 'automatic' });
 
 describe('permissions', () => {
   const DENIED = { behaviors: { permissions: { answer: 'denied' } } };

@@ -1,12 +1,11 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import format1 from './fixtures/format1.json';
 import {
-  createDraft,
-  createPhrase,
   flushPromises,
   launchDataStores,
   recordUsage,
 } from './launchDataStores';
+import { createDraft, createPhrase } from '../testData';
 
 /** Launches on the fixture, which holds the parsed value of each stored key. */
 function launchWithFixture(formatVersion = 1) {
@@ -20,7 +19,7 @@ function launchWithFixture(formatVersion = 1) {
   return launchDataStores(fake);
 }
 
-// Users have this format on their phones. Add a fixture for a new one; never edit this one.
+// Every release must open this fixture unchanged. A new format gets a fixture of its own.
 describe('format 1', () => {
   it('opens the ledger', async () => {
     const app = await launchWithFixture();

@@ -1,14 +1,13 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { SEGMENT_ENTRY_COUNT } from '../../src/services/ledger/segments';
 import {
-  createDraft,
-  createPhrases,
   flushPromises,
   launchDataStores,
   recordUsage,
   recordUsageEntries,
   relaunchDataStores,
 } from './launchDataStores';
+import { createDraft, createPhrases } from '../testData';
 
 const INITIAL_STATE = {
   balanceSeconds: 1200,
@@ -18,8 +17,8 @@ const INITIAL_STATE = {
   unfinishedCount: 0,
 };
 
-/** Returns what the user owns, after checking that it all loaded and adds up. */
-async function getOwnedState(app) {
+/** Returns the balance and record counts, after checking that every store loaded and the log sums to the balance. */
+async function getStoredTotals(app) {
   await app.getMinutes().loadLog();
   const { balanceSeconds, logRows } = app.getMinutes();
   const { preferences, minutes, favorites, setups } = app.stores;
@@ -113,7 +112,7 @@ async function runWithKill(operation, writeNumber, commitsBeforeKill) {
   storage.behavior.killAtWriteCount = null;
   return {
     wasKilled,
-    state: await getOwnedState(await relaunchDataStores(app)),
+    state: await getStoredTotals(await relaunchDataStores(app)),
   };
 }
 

@@ -1,13 +1,12 @@
 import { countBytes } from '../../dev/fakes/createFakeStorage';
 import { MAX_FAVORITE_TEXT_LENGTH } from '../../src/constants/limits';
 import {
-  createPhrase,
-  createPhrases,
   flushPromises,
   launchDataStores,
   recordUsageEntries,
   relaunchDataStores,
 } from './launchDataStores';
+import { createPhrase, createPhrases } from '../testData';
 
 const MAX_VALUE_BYTES = 256 * 1000;
 
@@ -62,15 +61,28 @@ describe('100,000 usage entries', () => {
   });
 });
 
-it('keeps every value below 256 KB with 2,000 purchases', async () => {
-  const app = await launchDataStores();
-  for (let count = 0; count < 2000; count += 1) {
-    await app.getMinutes().buyPack('minutes_60');
-  }
-  app.controls.billing.replayTransaction(app.controls.billing.transactions[0]);
-  await flushPromises();
-  expect(app.getMinutes().balanceSeconds).toBe(1200 + 2000 * 3600);
-  expect(getLargestValueBytes(app)).toBeLessThan(MAX_VALUE_BYTES);
+describe('2,000 purchases', () => {
+  let app;
+
+  beforeAll(async () => {
+    app = await launchDataStores();
+    for (let count = 0; count < 2000; count += 1) {
+      await app.getMinutes().buyPack('minutes_60');
+    }
+  });
+
+  it('keep every value below 256 KB', () => {
+    expect(getLargestValueBytes(app)).toBeLessThan(MAX_VALUE_BYTES);
+  });
+
+  it('are credited once when the oldest is delivered again', async () => {
+    app.controls.billing.replayTransaction(
+      app.controls.billing.transactions[0],
+    );
+    await flushPromises();
+
+    expect(app.getMinutes().balanceSeconds).toBe(1200 + 2000 * 3600);
+  });
 });
 
 it('keeps the longest favorite below 256 KB', async () => {

@@ -1,7 +1,4 @@
 import {
-  createDraft,
-  createPhrase,
-  createPhrases,
   flushPromises,
   getSourceTexts,
   launchDataStores,
@@ -9,6 +6,7 @@ import {
   relaunchDataStores,
   startDataStores,
 } from './launchDataStores';
+import { createDraft, createPhrase, createPhrases } from '../testData';
 
 const FAILED = { loadStatus: 'failed', loadErrorCode: 'unreadable' };
 

@@ -8,7 +8,7 @@ import { Text } from '../../components/common/Text';
 import { formatDateTime } from '../../i18n/formatDate';
 import { ICON_BY_MODE } from '../../navigation/tabs';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatMinutesAndSeconds } from '../../utils/formatMinutesAndSeconds';
 
 const ICON_BY_CREDIT_KIND = { starter: Gift, purchase: ShoppingBag };
 
@@ -19,7 +19,7 @@ function formatAmount(t, signedSeconds) {
     sign +
     (seconds < 60
       ? t('minutes.log.seconds', { seconds })
-      : formatDuration(seconds))
+      : formatMinutesAndSeconds(seconds))
   );
 }
 

@@ -6,7 +6,7 @@ import { Text } from '../../components/common/Text';
 import { summarizePhrases } from '../../services/session/summarizePhrases';
 import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatMinutesAndSeconds } from '../../utils/formatMinutesAndSeconds';
 
 function Figure({ value, label }) {
   return (
@@ -46,7 +46,7 @@ export function SessionSummary({ phrases }) {
           label={t('review.phrases', { count })}
         />
         <Figure
-          value={formatDuration(billedSeconds)}
+          value={formatMinutesAndSeconds(billedSeconds)}
           label={t('review.used')}
         />
         {medianDelayMs !== null && (

@@ -45,8 +45,12 @@ function formatJson({ favorites, setups }) {
 }
 
 const FILE_TYPES = {
-  json: { extension: 'json', mimeType: 'application/json', format: formatJson },
-  text: { extension: 'txt', mimeType: 'text/plain', format: formatText },
+  json: {
+    extension: 'json',
+    mimeType: 'application/json',
+    formatContent: formatJson,
+  },
+  text: { extension: 'txt', mimeType: 'text/plain', formatContent: formatText },
 };
 
 function formatLocalDate(date) {
@@ -61,10 +65,10 @@ function formatLocalDate(date) {
  * names in `modes` and `languages`, each an object keyed by code.
  */
 export function createExportFile(data, formatName, labels) {
-  const { extension, mimeType, format } = FILE_TYPES[formatName];
+  const { extension, mimeType, formatContent } = FILE_TYPES[formatName];
   return {
     fileName: `sotto-${formatLocalDate(new Date())}.${extension}`,
     mimeType,
-    content: `${format(data, labels)}\n`,
+    content: `${formatContent(data, labels)}\n`,
   };
 }

@@ -58,8 +58,9 @@ export function summarizeModels(models, stateByModelKey) {
     ...stateByModelKey[model.key],
   }));
   const status =
-    STATUS_PRECEDENCE.find(name => states.some(s => s.status === name)) ??
-    'ready';
+    STATUS_PRECEDENCE.find(name =>
+      states.some(state => state.status === name),
+    ) ?? 'ready';
   const failedState = states.find(state => state.downloadErrorCode);
   return {
     status,

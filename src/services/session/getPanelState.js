@@ -20,13 +20,13 @@ function getPromptName(session, language, lastPhrase, isAutoTurnEnabled) {
 export function getPanelState(session, language, isAutoTurnEnabled) {
   const lastPhrase = session.phrases.at(-1);
   const isOwnTurn = session.turnLang === language;
-  const isSpokenTo =
+  const isTranslationTarget =
     lastPhrase?.targetLang === language && lastPhrase.status === 'translated';
   const isVoicePlaying = session.state === 'speaking';
   const panel = {
     isOwnTurn,
     isActive: isVoicePlaying
-      ? isSpokenTo
+      ? isTranslationTarget
       : isOwnTurn && session.state !== 'paused',
     isListening: isOwnTurn && session.isMicrophoneOpen,
     promptName: getPromptName(session, language, lastPhrase, isAutoTurnEnabled),
@@ -36,7 +36,7 @@ export function getPanelState(session, language, isAutoTurnEnabled) {
   if (panel.isListening && session.caption) {
     return { ...panel, textType: 'caption', text: session.caption };
   }
-  if (isSpokenTo) {
+  if (isTranslationTarget) {
     return {
       ...panel,
       textType: 'translation',

@@ -7,7 +7,7 @@ export function hasDeniedPermission(statuses) {
 }
 
 /** Returns false for empty `statuses`, which have not been read yet. */
-export function hasAllPermissions(statuses) {
+export function isEveryPermissionGranted(statuses) {
   const values = Object.values(statuses);
   return values.length > 0 && values.every(status => status === 'granted');
 }

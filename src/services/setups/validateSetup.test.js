@@ -1,5 +1,5 @@
-import { createDraft } from '../../../test/storage/launchDataStores';
 import { validateSetup } from './validateSetup';
+import { createDraft } from '../../../test/testData';
 
 it.each([
   'a',

@@ -25,17 +25,17 @@ const MIN_SILENT_SHARE = 0.8;
 const PARTIAL_FRAME_DECIBELS = 7;
 const MAX_BRIDGED_GAP_MS = 250;
 
-function isRoomLevel(level) {
+function isAboveDigitalSilence(level) {
   return level > DIGITAL_SILENCE_DECIBELS;
 }
 
 function calculateVoiceThreshold(levels) {
-  const roomLevels = levels.filter(isRoomLevel);
-  if (roomLevels.length === 0) {
+  const signalLevels = levels.filter(isAboveDigitalSilence);
+  if (signalLevels.length === 0) {
     return DIGITAL_SILENCE_DECIBELS;
   }
-  const noiseFloor = calculatePercentile(roomLevels, NOISE_PERCENTILE);
-  const peak = calculatePercentile(roomLevels, PEAK_PERCENTILE);
+  const noiseFloor = calculatePercentile(signalLevels, NOISE_PERCENTILE);
+  const peak = calculatePercentile(signalLevels, PEAK_PERCENTILE);
   const range = peak - noiseFloor;
   if (range < STEADY_RANGE_DECIBELS) {
     return noiseFloor + STEADY_RANGE_DECIBELS;
@@ -43,7 +43,7 @@ function calculateVoiceThreshold(levels) {
   if (range < MIN_CONTRAST_DECIBELS) {
     return peak - MIN_CONTRAST_DECIBELS;
   }
-  const speechLevel = calculatePercentile(roomLevels, SPEECH_PERCENTILE);
+  const speechLevel = calculatePercentile(signalLevels, SPEECH_PERCENTILE);
   return Math.max(
     noiseFloor + Math.min(range / 3, MAX_VOICE_MARGIN_DECIBELS),
     speechLevel - SPEECH_RANGE_DECIBELS,
@@ -90,7 +90,7 @@ export function createAudioTimeline() {
   /** Returns whether the levels tell pauses from speech. */
   function hasContrast() {
     // Digital silence is a pause only once the microphone has started.
-    const startedLevels = levels.slice(levels.findIndex(isRoomLevel));
+    const startedLevels = levels.slice(levels.findIndex(isAboveDigitalSilence));
     const countLevels = maxLevel =>
       startedLevels.filter(level => level <= maxLevel).length;
     const silentCount = countLevels(threshold - SILENCE_MARGIN_DECIBELS);

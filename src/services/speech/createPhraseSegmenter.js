@@ -14,7 +14,7 @@ const VERB_FINAL_LANGUAGES = ['de', 'hi', 'ja', 'ko', 'nl', 'tr'];
 const VERB_FINAL_DELAY_MS = 1500;
 
 const isSentenceEnd = boundary => boundary.punctuation === 'sentence';
-const isNatural = boundary =>
+const isPunctuationOrPause = boundary =>
   boundary.punctuation !== null || boundary.pauseMs >= PAUSE_MS;
 const isShortPause = boundary => boundary.pauseMs >= SHORT_PAUSE_MS;
 const isBeforeClause = boundary => boundary.isBeforeClause;
@@ -33,8 +33,8 @@ function createCutRules(language) {
     : 0;
   return [
     { isMatch: isSentenceEnd, minAgeMs: 0, minSpeechMs: 1200 },
-    { isMatch: isNatural, minAgeMs: 0, minSpeechMs: 1500 },
-    { isMatch: isNatural, minAgeMs: 4000, minSpeechMs: 1000 },
+    { isMatch: isPunctuationOrPause, minAgeMs: 0, minSpeechMs: 1500 },
+    { isMatch: isPunctuationOrPause, minAgeMs: 4000, minSpeechMs: 1000 },
     { isMatch: isShortPause, minAgeMs: 4000, minSpeechMs: 2000 },
     { isMatch: isBeforeClause, minAgeMs: 5000, minSpeechMs: 2000 },
     { isMatch: isWordEnd, minAgeMs: 6500 + delayMs, minSpeechMs: 0 },

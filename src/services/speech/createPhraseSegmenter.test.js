@@ -1,30 +1,26 @@
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { startSpeechHarness } from './testUtils/createSpeechHarness';
-
-const startHarness = options =>
-  startSpeechHarness(createFakeRecognizer, options);
+import { startSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
 describe('punctuation', () => {
   it('emits a sentence while the speaker continues', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('The train is late. We will');
     expect(harness.getPhrases()).toEqual(['The train is late.']);
   });
 
   it('keeps only the unemitted text in the caption', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('The train is late. We will');
     expect(harness.events.partial.at(-1)).toEqual({ text: 'We will' });
   });
 
   it('joins a short clause to the next one', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('Well, the train is late, so we');
     expect(harness.getPhrases()).toEqual(['Well, the train is late,']);
   });
 
   it('ignores a provisional period on the last word', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('we have walked to the old.');
     harness.sendSound(800);
     expect(harness.getPhrases()).toEqual([]);
@@ -43,7 +39,7 @@ describe('punctuation', () => {
   ])(
     'does not cut at an abbreviation, ordinal or decimal in %s: %s',
     async (language, script) => {
-      const harness = await startHarness({ language });
+      const harness = await startSpeechHarness({ language });
       harness.speakScript(script);
       expect(harness.getPhrases()).toEqual([]);
     },
@@ -71,7 +67,7 @@ describe('punctuation', () => {
   ])(
     'cuts at the punctuation of %s: %s',
     async (language, script, expected) => {
-      const harness = await startHarness({ language });
+      const harness = await startSpeechHarness({ language });
       harness.speakScript(script);
       expect(harness.getPhrases()).toEqual([expected]);
     },
@@ -84,7 +80,7 @@ describe('punctuation', () => {
   ])(
     'cuts at the punctuation of %s, which has no spaces',
     async (language, script, expected) => {
-      const harness = await startHarness({ language });
+      const harness = await startSpeechHarness({ language });
       harness.speakScript(script, { separator: '' });
       expect(harness.getPhrases()).toEqual([expected]);
     },
@@ -109,15 +105,15 @@ describe('pauses', () => {
       {},
     ],
     ['a recognizer that lags by a second', {}, { lagMs: 1000 }],
-  ])('cuts at each pause with %s', async (_, room, recognizer) => {
-    const harness = await startHarness(room);
-    harness.speakScript(SCRIPT, recognizer);
+  ])('cuts at each pause with %s', async (_, levelOptions, scriptOptions) => {
+    const harness = await startSpeechHarness(levelOptions);
+    harness.speakScript(SCRIPT, scriptOptions);
     harness.sendSilence(1000);
     expect(harness.getPhrases()).toEqual(EXPECTED_PHRASES);
   });
 
   it('emits every word early from a recognizer that updates once a second', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript(SCRIPT, { updateIntervalMs: 1000 });
     expect(harness.getPhrases()).toHaveLength(2);
     harness.sendSilence(1500);
@@ -125,20 +121,20 @@ describe('pauses', () => {
   });
 
   it('cuts Thai, which has no punctuation, at a pause', async () => {
-    const harness = await startHarness({ language: 'th' });
+    const harness = await startSpeechHarness({ language: 'th' });
     harness.speakScript('วันนี้ รถไฟ มา ช้า | เรา จะ', { separator: '' });
     expect(harness.getPhrases()).toEqual(['วันนี้รถไฟมาช้า']);
   });
 
   it('emits a single word after a long pause', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('welcome');
     harness.sendSilence(1300);
     expect(harness.getPhrases()).toEqual(['welcome']);
   });
 
   it('emits idle text when noise hides the pause', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('the train is late');
     harness.sendSound(3000);
     expect(harness.getPhrases()).toEqual(['the train is late']);
@@ -157,14 +153,14 @@ describe('speech without a boundary', () => {
   ])(
     'in %s, %i words of 400 ms give %i forced phrases',
     async (language, wordCount, phraseCount) => {
-      const harness = await startHarness({ language });
+      const harness = await startSpeechHarness({ language });
       harness.speakScript(createScript(wordCount));
       expect(harness.getPhrases()).toHaveLength(phraseCount);
     },
   );
 
   it('prefers a cut before a conjunction', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript(
       'the old bridge over the river fell because nobody had ever paid for it',
     );
@@ -174,7 +170,7 @@ describe('speech without a boundary', () => {
   });
 
   it('forces a Thai cut between words', async () => {
-    const harness = await startHarness({ language: 'th' });
+    const harness = await startSpeechHarness({ language: 'th' });
     harness.speakScript(new Array(20).fill('เรือน้ำแข็ง').join(' '), {
       separator: '',
     });
@@ -186,14 +182,14 @@ describe('speech without a boundary', () => {
 
 describe('finals', () => {
   it('emits a final sentence at once, however short', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('Yes');
     harness.sendFinal('Yes.');
     expect(harness.getPhrases()).toEqual(['Yes.']);
   });
 
   it('does not cut at a final in the middle of speech', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('we walk to the');
     harness.sendFinal('we walk to the');
     harness.speakScript('old bridge. It is');

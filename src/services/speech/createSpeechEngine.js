@@ -5,6 +5,14 @@ import { createRecognizerConnection } from './createRecognizerConnection';
 import { createSpeechProcessor } from './createSpeechProcessor';
 import { createTurnSegmenter } from './createTurnSegmenter';
 
+export const SPEECH_EVENT_NAMES = [
+  'partial',
+  'final',
+  'audioLevel',
+  'unrecognizedSound',
+  'turnEnded',
+  'error',
+];
 const SEGMENTER_FACTORIES = {
   phrase: createPhraseSegmenter,
   turn: createTurnSegmenter,
@@ -12,14 +20,7 @@ const SEGMENTER_FACTORIES = {
 
 /** Turns the platform `recognizer` into phrases or turns. See docs/speech.md. */
 export function createSpeechEngine(recognizer) {
-  const { addListener, emitEvent } = createEmitter([
-    'partial',
-    'final',
-    'audioLevel',
-    'unrecognizedSound',
-    'turnEnded',
-    'error',
-  ]);
+  const { addListener, emitEvent } = createEmitter(SPEECH_EVENT_NAMES);
   let activeRecognition = null;
   let pendingStop = Promise.resolve();
   let roundingRemainderMs = 0;

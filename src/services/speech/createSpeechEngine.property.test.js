@@ -1,9 +1,5 @@
 import fc from 'fast-check';
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { startSpeechHarness } from './testUtils/createSpeechHarness';
-
-const startHarness = options =>
-  startSpeechHarness(createFakeRecognizer, options);
+import { startSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
 const RUN_OPTIONS = {
   seed: 20,
@@ -22,7 +18,7 @@ const VOCABULARIES = [
   ['th', '', 'รถไฟ|มา|ช้า|น้ำ|เรือ|ครับ |ๆ'],
 ];
 
-const utteranceArbitrary = ([, separator, words]) =>
+const createUtteranceArbitrary = ([, separator, words]) =>
   fc.record({
     text: fc
       .array(fc.constantFrom(...words.split('|')), {
@@ -46,7 +42,7 @@ const talkArbitrary = fc.constantFrom(...VOCABULARIES).chain(vocabulary =>
   fc.record({
     language: fc.constant(vocabulary[0]),
     segmentation: fc.constantFrom('phrase', 'phrase', 'phrase', 'turn'),
-    utterances: fc.array(utteranceArbitrary(vocabulary), {
+    utterances: fc.array(createUtteranceArbitrary(vocabulary), {
       minLength: 1,
       maxLength: 3,
     }),
@@ -71,7 +67,7 @@ function sendPartials(harness, { text, steps }) {
 }
 
 async function recognizeTalk({ utterances, ...options }) {
-  const harness = await startHarness(options);
+  const harness = await startSpeechHarness(options);
   for (const utterance of utterances) {
     sendPartials(harness, utterance);
     harness.sendFinal(utterance.text);

@@ -1,14 +1,7 @@
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { createSpeechHarness } from './testUtils/createSpeechHarness';
-
-function createHarness(behavior) {
-  const fake = createFakeRecognizer({ network: { isAvailable: true } });
-  Object.assign(fake.controls.behavior, behavior);
-  return createSpeechHarness(fake);
-}
+import { createSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
 async function startHarness(behavior, options) {
-  const harness = createHarness(behavior);
+  const harness = createSpeechHarness({ behavior });
   await harness.startRecognition(options);
   return harness;
 }
@@ -30,14 +23,14 @@ it.each([
   ['pl', false],
   ['ru', false],
 ])('reports on-device availability of %s as %s', async (language, expected) => {
-  expect(await createHarness().engine.isOnDeviceAvailable(language)).toBe(
+  expect(await createSpeechHarness().engine.isOnDeviceAvailable(language)).toBe(
     expected,
   );
 });
 
 describe('startRecognition', () => {
   it('reports online recognition', async () => {
-    const started = createHarness().startRecognition({
+    const started = createSpeechHarness().startRecognition({
       language: 'pl',
       allowOnline: true,
     });
@@ -45,7 +38,7 @@ describe('startRecognition', () => {
   });
 
   it('rejects with the code of the recognizer, and releases it', async () => {
-    const harness = createHarness();
+    const harness = createSpeechHarness();
     expect(
       await getErrorCode(harness.startRecognition({ language: 'pl' })),
     ).toBe('unavailable');
@@ -55,12 +48,12 @@ describe('startRecognition', () => {
 
   it('rejects an unknown segmentation', async () => {
     await expect(
-      createHarness().startRecognition({ segmentation: 'word' }),
+      createSpeechHarness().startRecognition({ segmentation: 'word' }),
     ).rejects.toThrow('"word"');
   });
 
   it('times out, and a late start opens no microphone', async () => {
-    const harness = createHarness({ startDelayMs: 20000 });
+    const harness = createSpeechHarness({ behavior: { startDelayMs: 20000 } });
     const errorCode = getErrorCode(harness.startRecognition());
     await jest.advanceTimersByTimeAsync(20000);
     expect(await errorCode).toBe('timeout');
@@ -68,7 +61,9 @@ describe('startRecognition', () => {
   });
 
   it.each([0, 100])('is cancelled by a stop after %i ms', async delayMs => {
-    const harness = createHarness({ startDelayMs: Infinity });
+    const harness = createSpeechHarness({
+      behavior: { startDelayMs: Infinity },
+    });
     const errorCode = getErrorCode(harness.startRecognition());
     if (delayMs > 0) {
       await jest.advanceTimersByTimeAsync(delayMs);
@@ -79,7 +74,7 @@ describe('startRecognition', () => {
   });
 
   it('opens one recognizer when it is called twice', async () => {
-    const harness = createHarness();
+    const harness = createSpeechHarness();
     await Promise.allSettled([
       harness.startRecognition(),
       harness.startRecognition(),
@@ -101,7 +96,7 @@ describe('startRecognition', () => {
 describe('stopRecognition', () => {
   it('resolves when idle', async () => {
     await expect(
-      createHarness().engine.stopRecognition(),
+      createSpeechHarness().engine.stopRecognition(),
     ).resolves.toBeUndefined();
   });
 

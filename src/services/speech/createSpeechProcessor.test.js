@@ -1,8 +1,4 @@
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { startSpeechHarness } from './testUtils/createSpeechHarness';
-
-const startHarness = options =>
-  startSpeechHarness(createFakeRecognizer, options);
+import { startSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
 const SIX_SECOND_SCRIPT =
   'the night train from the coast is late, and we will wait here for it';
@@ -24,9 +20,9 @@ describe('voicedSeconds', () => {
     ['a recognizer that updates once a second', {}, { updateIntervalMs: 1000 }],
   ])(
     'adds up to 6 over a split utterance with %s',
-    async (_, room, recognizer) => {
-      const harness = await startHarness(room);
-      harness.speakScript(SIX_SECOND_SCRIPT, recognizer);
+    async (_, levelOptions, scriptOptions) => {
+      const harness = await startSpeechHarness(levelOptions);
+      harness.speakScript(SIX_SECOND_SCRIPT, scriptOptions);
       harness.sendSilence(3000);
       expect(harness.getPhrases()).toHaveLength(2);
       expect(harness.getVoicedSeconds()).toBe(6);
@@ -34,7 +30,7 @@ describe('voicedSeconds', () => {
   );
 
   it('excludes silence before and within a phrase', async () => {
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     harness.sendSilence(10000);
     harness.speakScript('today | | the | | train | | is | | late');
     await harness.engine.stopRecognition();
@@ -47,7 +43,7 @@ describe('voicedSeconds', () => {
   ])(
     'with gaps of %i ms between five words, is %i',
     async (gapMs, expectedSeconds) => {
-      const harness = await startHarness({ segmentation: 'turn' });
+      const harness = await startSpeechHarness({ segmentation: 'turn' });
       for (let count = 1; count <= 5; count += 1) {
         harness.sendSilence(gapMs);
         harness.sendSound(400);
@@ -59,7 +55,7 @@ describe('voicedSeconds', () => {
   );
 
   it('does not drift over many short utterances', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     for (let count = 0; count < 50; count += 1) {
       harness.speakScript('Yes');
       harness.sendFinal('Yes.');
@@ -69,7 +65,7 @@ describe('voicedSeconds', () => {
   });
 
   it('does not drift over many short turns', async () => {
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     for (let count = 0; count < 10; count += 1) {
       harness.sendSilence(500);
       harness.speakScript('yes');
@@ -80,7 +76,7 @@ describe('voicedSeconds', () => {
   });
 
   it('is capped by the text when a minute of noise precedes one word', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendSilence(1000);
     harness.sendSound(60000);
     harness.sendFinal('Hello.');
@@ -90,7 +86,7 @@ describe('voicedSeconds', () => {
   it.each([0, 10])(
     'bills no pause when speech is 3 dB above the noise, after %i muted frames',
     async mutedCount => {
-      const harness = await startHarness({
+      const harness = await startSpeechHarness({
         segmentation: 'turn',
         noiseDecibels: -31,
       });
@@ -104,7 +100,7 @@ describe('voicedSeconds', () => {
   );
 
   it('bills no pause in which noise crosses the threshold', async () => {
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     for (let count = 1; count <= 5; count += 1) {
       sendFrames(harness, [-44, -37, -35, -41, -36, -39, -43, -35]);
       sendFrames(harness, [-20, -24, -22, -20]);
@@ -115,14 +111,14 @@ describe('voicedSeconds', () => {
   });
 
   it('measures speech whose pauses a noise gate mutes', async () => {
-    const harness = await startHarness({ noiseDecibels: -120 });
+    const harness = await startSpeechHarness({ noiseDecibels: -120 });
     harness.speakScript(SIX_SECOND_SCRIPT);
     harness.sendSilence(3000);
     expect(harness.getVoicedSeconds()).toBe(6);
   });
 
   it('excludes the frames that are mostly pause around each word', async () => {
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     for (let count = 1; count <= 10; count += 1) {
       harness.sendSilence(500);
       sendFrames(harness, [-38, -28, -28, -28, -28, -38]);
@@ -133,7 +129,7 @@ describe('voicedSeconds', () => {
   });
 
   it('excludes breaths in a very quiet room', async () => {
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     for (let count = 1; count <= 5; count += 1) {
       sendFrames(harness, [-75, -75, -55, -55, -55, -55, -75, -75]);
       harness.sendSound(400);
@@ -144,7 +140,7 @@ describe('voicedSeconds', () => {
   });
 
   it('measures a distant speaker after a cough near the microphone', async () => {
-    const harness = await startHarness({
+    const harness = await startSpeechHarness({
       speechDecibels: -45,
       noiseDecibels: -65,
     });
@@ -157,7 +153,7 @@ describe('voicedSeconds', () => {
   });
 
   it('excludes steady noise that begins during the session', async () => {
-    const harness = await startHarness({
+    const harness = await startSpeechHarness({
       speechDecibels: -20,
       noiseDecibels: -38,
     });
@@ -176,7 +172,7 @@ describe('audioLevel', () => {
     [-40, 0],
     [0, 1],
   ])('in a room at -40 dB, maps %i dB to %i', async (decibels, level) => {
-    const harness = await startHarness({ noiseDecibels: -40 });
+    const harness = await startSpeechHarness({ noiseDecibels: -40 });
     harness.sendSilence(2000);
     harness.controls.emitAudioLevel(decibels);
     expect(harness.events.audioLevel.at(-1)).toEqual({ level });
@@ -185,7 +181,7 @@ describe('audioLevel', () => {
 
 describe('unrecognizedSound', () => {
   it('becomes active after 20 s of sound without words', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendSound(19900);
     expect(harness.events.unrecognizedSound).toEqual([]);
     harness.sendSound(100);
@@ -193,7 +189,7 @@ describe('unrecognizedSound', () => {
   });
 
   it('becomes inactive when words come', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendSound(21000);
     harness.sendPartial('hello');
     expect(harness.events.unrecognizedSound.at(-1)).toEqual({
@@ -202,7 +198,7 @@ describe('unrecognizedSound', () => {
   });
 
   it('does not add up sounds that long silences separate', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendSound(15000);
     harness.sendSilence(60000);
     harness.sendSound(15000);

@@ -1,14 +1,10 @@
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { startSpeechHarness } from './testUtils/createSpeechHarness';
-
-const startHarness = options =>
-  startSpeechHarness(createFakeRecognizer, options);
+import { startSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
 const LONG_SENTENCE = 'the overnight express from the coast is delayed';
 
 /** Returns a harness that has emitted `text` after a pause of 2 s, without a final. */
 async function startAfterPhrase(text) {
-  const harness = await startHarness();
+  const harness = await startSpeechHarness();
   harness.speakScript(text);
   harness.sendSilence(2000);
   return harness;
@@ -37,7 +33,7 @@ describe('a final that comes late', () => {
   });
 
   it('keeps the partial when the final is empty', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('the train');
     harness.sendFinal('');
     expect(await stopAndGetPhrases(harness)).toEqual(['the train']);
@@ -67,14 +63,14 @@ describe('rewritten words', () => {
   });
 
   it('emits the correction of a pending word', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('eye scream');
     harness.sendPartial('ice cream');
     expect(await stopAndGetPhrases(harness)).toEqual(['ice cream']);
   });
 
   it('takes a long hypothesis with few common words for a rewrite', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendPartial('a gallop pole fund that most add dolls agree');
     harness.sendPartial('the Gallup poll found that most adults agree');
     expect(await stopAndGetPhrases(harness)).toEqual([
@@ -107,7 +103,7 @@ describe('rewritten words', () => {
   it('takes more text than its pause could hold for a rewrite', async () => {
     const rewrittenText =
       'gate one one nine closes before the night train leaves';
-    const harness = await startHarness({ segmentation: 'turn' });
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
     harness.sendPartial('gate B 119');
     harness.sendSound(1100);
     harness.sendPartial(rewrittenText);
@@ -156,7 +152,7 @@ describe('text that the recognizer drops without a final', () => {
   });
 
   it('keeps an utterance that begins with a term from the previous one', async () => {
-    const harness = await startHarness({ language: 'ja' });
+    const harness = await startSpeechHarness({ language: 'ja' });
     harness.sendPartial('これは新しいプラットホームの案内です');
     harness.sendSilence(2000);
     harness.sendPartial('プラット');
@@ -174,7 +170,7 @@ describe('text that the recognizer drops without a final', () => {
   });
 
   it('keeps dropped words that were still pending', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('the night train from the coast is late');
     harness.speakScript('we wait');
     expect(await stopAndGetPhrases(harness)).toEqual([
@@ -224,7 +220,7 @@ describe('a final that covers only the start of the partial', () => {
 
 describe('repetition', () => {
   it('keeps repeated words on both sides of a cut', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.speakScript('no no no no | no no no no | no');
     expect(await stopAndGetPhrases(harness)).toEqual([
       'no no no no',
@@ -234,7 +230,7 @@ describe('repetition', () => {
   });
 
   it('emits a sentence again when it is spoken again', async () => {
-    const harness = await startHarness();
+    const harness = await startSpeechHarness();
     harness.sendFinal('Thank you.');
     harness.sendFinal('Thank you.');
     expect(harness.getPhrases()).toEqual(['Thank you.', 'Thank you.']);
@@ -242,13 +238,13 @@ describe('repetition', () => {
 });
 
 it('emits nothing for a hypothesis without words', async () => {
-  const harness = await startHarness();
+  const harness = await startSpeechHarness();
   harness.sendFinal(' … ');
   expect(await stopAndGetPhrases(harness)).toEqual([]);
 });
 
 it('collapses line breaks and repeated spaces', async () => {
-  const harness = await startHarness();
+  const harness = await startSpeechHarness();
   harness.sendFinal(' Good\r\n\tmorning. ');
   expect(harness.getPhrases()).toEqual(['Good morning.']);
 });

@@ -1,10 +1,6 @@
-import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { startSpeechHarness } from './testUtils/createSpeechHarness';
+import { startSpeechHarness } from '../../../test/speech/createSpeechHarness';
 
-const startHarness = options =>
-  startSpeechHarness(createFakeRecognizer, options);
-
-const startTurn = () => startHarness({ segmentation: 'turn' });
+const startTurn = () => startSpeechHarness({ segmentation: 'turn' });
 const createScript = seconds => new Array(seconds * 2.5).fill('word').join(' ');
 
 it('does not end a turn before a word is recognized', async () => {
@@ -86,7 +82,10 @@ describe('with a final in the middle of the turn', () => {
 });
 
 it('joins Japanese utterances without a space', async () => {
-  const harness = await startHarness({ segmentation: 'turn', language: 'ja' });
+  const harness = await startSpeechHarness({
+    segmentation: 'turn',
+    language: 'ja',
+  });
   harness.sendFinal('すみません。');
   harness.sendFinal('駅はどこですか。');
   await harness.engine.stopRecognition();

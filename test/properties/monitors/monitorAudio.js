@@ -8,15 +8,23 @@ export function isLiveUtterance(utterance) {
 }
 
 /** Phrases play in spoken order, one at a time. */
-export function monitorPlaybackOrder({ controls, observer, history, check }) {
+export function monitorPlaybackOrder({
+  controls,
+  observer,
+  history,
+  checkInvariant,
+}) {
   let lastWordIndex = -1;
 
   observer.addCallListener('speakText', ({ args: [utterance] }) => {
-    check(controls.voiceEngine.overlapCount === 0, 'two utterances overlap');
+    checkInvariant(
+      controls.voiceEngine.overlapCount === 0,
+      'two utterances overlap',
+    );
     if (isLiveUtterance(utterance)) {
       for (const word of findWords(utterance.text)) {
         const wordIndex = history.spokenWords.indexOf(word);
-        check(
+        checkInvariant(
           wordIndex > lastWordIndex,
           `wordIndex=${wordIndex} plays after wordIndex=${lastWordIndex}`,
         );
@@ -29,10 +37,10 @@ export function monitorPlaybackOrder({ controls, observer, history, check }) {
 }
 
 /** In Conversation, the microphone and the voice are never on together. */
-export function monitorHalfDuplex({ controls, stores, check }) {
+export function monitorHalfDuplex({ controls, stores, checkInvariant }) {
   return {
     checkEvent() {
-      check(
+      checkInvariant(
         stores.session.getState().mode !== 'conversation' ||
           !controls.recognizer.getActiveRequest() ||
           !controls.voiceEngine.getActiveUtterance(),
@@ -43,7 +51,12 @@ export function monitorHalfDuplex({ controls, stores, check }) {
 }
 
 /** In Interpreter, nothing plays while the output is not the session's earphones. */
-export function monitorEarphones({ controls, stores, history, check }) {
+export function monitorEarphones({
+  controls,
+  stores,
+  history,
+  checkInvariant,
+}) {
   let sessionOutput = null;
 
   stores.session.subscribe((session, previous) => {
@@ -62,10 +75,10 @@ export function monitorEarphones({ controls, stores, history, check }) {
     const isInterpreting = selectActiveMode(session) === 'interpreter';
     const [word] = findWords(utterance.text);
     if (isInterpreting || history.modeByWord.get(word) === 'interpreter') {
-      check(isEarphoneOutput(output), `output.type=${output.type}`);
+      checkInvariant(isEarphoneOutput(output), `output.type=${output.type}`);
     }
     if (checkIdentity && isInterpreting && isLiveUtterance(utterance)) {
-      check(output === sessionOutput, `output.name=${output.name}`);
+      checkInvariant(output === sessionOutput, `output.name=${output.name}`);
     }
   }
 
@@ -76,17 +89,23 @@ export function monitorEarphones({ controls, stores, history, check }) {
 }
 
 /** Online recognition never runs, and is never requested, without consent. */
-export function monitorConsent({ controls, stores, observer, check }) {
+export function monitorConsent({ controls, stores, observer, checkInvariant }) {
   const hasConsent = () => stores.preferences.getState().allowOnlineRecognition;
 
   observer.addCallListener('startRecognition', ({ args: [request] }) =>
-    check(!request.allowOnline || hasConsent(), 'requested allowOnline=true'),
+    checkInvariant(
+      !request.allowOnline || hasConsent(),
+      'requested allowOnline=true',
+    ),
   );
 
   return {
     checkEvent() {
       const request = controls.recognizer.getActiveRequest();
-      check(!request?.isOnline || hasConsent(), 'the recognizer is online');
+      checkInvariant(
+        !request?.isOnline || hasConsent(),
+        'the recognizer is online',
+      );
     },
   };
 }

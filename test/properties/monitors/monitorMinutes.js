@@ -20,7 +20,7 @@ function recordDebits(stores) {
 }
 
 /** The balance equals the ledger's sum, counting usage that awaits its write, and is never negative. */
-export function monitorBalance({ controls, stores, check }) {
+export function monitorBalance({ controls, stores, checkInvariant }) {
   const initialUsageCount = readSeconds(controls, 'usage').length;
   const debits = recordDebits(stores);
 
@@ -33,18 +33,24 @@ export function monitorBalance({ controls, stores, check }) {
         ...usage,
       ]);
       const unsavedDebits = debits.slice(usage.length - initialUsageCount);
-      check(balanceSeconds >= 0 && storedSum >= 0, `storedSum=${storedSum}`);
-      check(
+      checkInvariant(
+        balanceSeconds >= 0 && storedSum >= 0,
+        `storedSum=${storedSum}`,
+      );
+      checkInvariant(
         balanceSeconds === storedSum - sumValues(unsavedDebits),
         `balanceSeconds=${balanceSeconds}, storedSum=${storedSum}, unsavedDebits=[${unsavedDebits}]`,
       );
-      check(!isSettled || unsavedDebits.length === 0, 'usage is never stored');
+      checkInvariant(
+        !isSettled || unsavedDebits.length === 0,
+        'usage is never stored',
+      );
     },
   };
 }
 
 /** Only successfully translated speech is billed, once. */
-export function monitorBilling({ stores, observer, history, check }) {
+export function monitorBilling({ stores, observer, history, checkInvariant }) {
   const debits = recordDebits(stores);
   const translatedTexts = new Set();
   const settledPhraseIds = new Set();
@@ -62,13 +68,16 @@ export function monitorBilling({ stores, observer, history, check }) {
     const isClamped =
       billedSeconds < Math.round(speechSeconds) &&
       stores.minutes.getState().balanceSeconds === 0;
-    check(translatedTexts.has(sourceText), 'the translation did not succeed');
-    check(
+    checkInvariant(
+      translatedTexts.has(sourceText),
+      'the translation did not succeed',
+    );
+    checkInvariant(
       billedSeconds === Math.round(speechSeconds) || isClamped,
       `billedSeconds=${billedSeconds}, speechSeconds=${speechSeconds}`,
     );
     for (const word of findWords(sourceText)) {
-      check(!billedWords.has(word), `word "${word}" is billed twice`);
+      checkInvariant(!billedWords.has(word), `word "${word}" is billed twice`);
       billedWords.add(word);
     }
   }
@@ -85,11 +94,11 @@ export function monitorBilling({ stores, observer, history, check }) {
 
   return {
     checkStep() {
-      check(
+      checkInvariant(
         String(debits) === String(charges.filter(seconds => seconds > 0)),
         `debits=[${debits}], charges=[${charges}]`,
       );
-      check(
+      checkInvariant(
         sumValues(debits) <= history.maxBillableSeconds,
         `debits=[${debits}] exceed maxBillableSeconds=${history.maxBillableSeconds}`,
       );
@@ -98,7 +107,7 @@ export function monitorBilling({ stores, observer, history, check }) {
 }
 
 /** Each verified transaction is credited exactly once, and finished only after that. */
-export function monitorPurchases({ controls, observer, check }) {
+export function monitorPurchases({ controls, observer, checkInvariant }) {
   function readCredits(transactionId) {
     return readLedgerEntries(controls, 'credits').filter(
       entry => entry.transactionId === transactionId,
@@ -106,7 +115,10 @@ export function monitorPurchases({ controls, observer, check }) {
   }
 
   observer.addCallListener('finishTransaction', ({ args: [transactionId] }) =>
-    check(readCredits(transactionId).length > 0, 'finished before its credit'),
+    checkInvariant(
+      readCredits(transactionId).length > 0,
+      'finished before its credit',
+    ),
   );
 
   return {
@@ -116,14 +128,20 @@ export function monitorPurchases({ controls, observer, check }) {
         const credits = readCredits(transactionId).map(entry => entry.seconds);
         const isCredited =
           String(credits) === String(PACK_SECONDS_BY_PRODUCT_ID[productId]);
-        check(
+        checkInvariant(
           isCredited || (credits.length === 0 && !isSettled),
           `productId=${productId} has credits=[${credits}]`,
         );
       }
       const purchaseCount = readLedgerEntries(controls, 'credits').length - 1;
-      check(purchaseCount <= transactions.length, 'a credit has no payment');
-      check(!isSettled || unfinishedTransactions.size === 0, 'never finished');
+      checkInvariant(
+        purchaseCount <= transactions.length,
+        'a credit has no payment',
+      );
+      checkInvariant(
+        !isSettled || unfinishedTransactions.size === 0,
+        'never finished',
+      );
     },
   };
 }

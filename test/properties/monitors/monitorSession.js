@@ -9,7 +9,7 @@ export function monitorRelease({
   controls,
   stores,
   observer,
-  check,
+  checkInvariant,
 }) {
   const idleListenerCount = observer.getListenerCount();
   let lastRetryTimeMs = -Infinity;
@@ -37,37 +37,57 @@ export function monitorRelease({
         return;
       }
       const utterance = controls.voiceEngine.getActiveUtterance();
-      check(!controls.recognizer.getActiveRequest(), 'the microphone is open');
-      check(!controls.device.isKeptAwake, 'keep-awake is on');
-      check(!isLiveUtterance(utterance), 'a live phrase is playing');
+      checkInvariant(
+        !controls.recognizer.getActiveRequest(),
+        'the microphone is open',
+      );
+      checkInvariant(!controls.device.isKeptAwake, 'keep-awake is on');
+      checkInvariant(!isLiveUtterance(utterance), 'a live phrase is playing');
       if (isSettled || !hasPendingWork()) {
         const listenerCount = observer.getListenerCount() - idleListenerCount;
         const timerCount = jest.getTimerCount();
-        check(!stores.session.getState().isFinishing, 'isFinishing=true');
-        check(!controls.routeMonitor.isRouteSelected(), 'the route is held');
-        check(listenerCount === 0, `listenerCount=${listenerCount}`);
-        check(timerCount === 0, `timerCount=${timerCount}`);
+        checkInvariant(
+          !stores.session.getState().isFinishing,
+          'isFinishing=true',
+        );
+        checkInvariant(
+          !controls.routeMonitor.isRouteSelected(),
+          'the route is held',
+        );
+        checkInvariant(listenerCount === 0, `listenerCount=${listenerCount}`);
+        checkInvariant(timerCount === 0, `timerCount=${timerCount}`);
       }
     },
   };
 }
 
 /** The microphone is closed while it may not listen: paused, in the background or without minutes. */
-export function monitorMicrophone({ platform, controls, stores, check }) {
+export function monitorMicrophone({
+  platform,
+  controls,
+  stores,
+  checkInvariant,
+}) {
   return {
     checkStep() {
       if (controls.recognizer.getActiveRequest()) {
         const { balanceSeconds } = stores.minutes.getState();
-        check(stores.session.getState().state !== 'paused', 'state=paused');
-        check(platform.routeMonitor.isForeground(), 'isForeground=false');
-        check(balanceSeconds > 0, 'balanceSeconds=0');
+        checkInvariant(
+          stores.session.getState().state !== 'paused',
+          'state=paused',
+        );
+        checkInvariant(
+          platform.routeMonitor.isForeground(),
+          'isForeground=false',
+        );
+        checkInvariant(balanceSeconds > 0, 'balanceSeconds=0');
       }
     },
   };
 }
 
 /** Every recognized word is in a phrase, in order, until the user discards the session. */
-export function monitorTranscript({ stores, observer, check }) {
+export function monitorTranscript({ stores, observer, checkInvariant }) {
   const recognizedWords = new Set();
 
   observer.platform.recognizer.addListener('hypothesis', ({ text }) =>
@@ -88,11 +108,11 @@ export function monitorTranscript({ stores, observer, check }) {
       const words = session.phrases.flatMap(({ sourceText }) =>
         findWords(sourceText),
       );
-      check(
+      checkInvariant(
         String(words) === String([...recognizedWords]),
         `words=[${words}], recognizedWords=[${[...recognizedWords]}]`,
       );
-      check(
+      checkInvariant(
         !isSettled ||
           session.phrases.every(({ status }) => status !== 'translating'),
         'a phrase never settles',
@@ -102,9 +122,14 @@ export function monitorTranscript({ stores, observer, check }) {
 }
 
 /** No unsaved phrase's text is in storage, in a file or in a log. */
-export function monitorPrivacy({ controls, observer, history, check }) {
+export function monitorPrivacy({
+  controls,
+  observer,
+  history,
+  checkInvariant,
+}) {
   function checkText(location, text) {
-    check(
+    checkInvariant(
       findWords(text).every(word => history.savedWords.has(word)),
       `${location} holds unsaved text`,
     );
@@ -117,7 +142,10 @@ export function monitorPrivacy({ controls, observer, history, check }) {
   return {
     checkStep() {
       checkText('a file', JSON.stringify(controls.fileSharing.files));
-      check(findWords(history.logText).length === 0, 'a log holds speech');
+      checkInvariant(
+        findWords(history.logText).length === 0,
+        'a log holds speech',
+      );
     },
   };
 }

@@ -1,14 +1,10 @@
-import { FRAME_MS } from '../createAudioTimeline';
-import { createSpeechEngine } from '../createSpeechEngine';
+import { createFakeRecognizer } from '../../dev/fakes/createFakeRecognizer';
+import { FRAME_MS } from '../../src/services/speech/createAudioTimeline';
+import {
+  createSpeechEngine,
+  SPEECH_EVENT_NAMES,
+} from '../../src/services/speech/createSpeechEngine';
 
-const EVENT_NAMES = [
-  'partial',
-  'final',
-  'audioLevel',
-  'unrecognizedSound',
-  'turnEnded',
-  'error',
-];
 const SPEECH_VARIATION_DECIBELS = [4, -2, 2, -5, 5, 0, 3];
 const NOISE_VARIATION_DECIBELS = [-1, 1, 0, 2];
 const SCRIPT_PAUSE_MS = 500;
@@ -31,16 +27,21 @@ function listFrames(script, wordMs, separator) {
 }
 
 /**
- * Returns a SpeechEngine over the fake `{recognizer, controls}`, its recorded
+ * Returns a SpeechEngine over a fake recognizer with `behavior`, its recorded
  * `events` by name, and functions that send it audio without advancing timers.
  */
-export function createSpeechHarness(
-  { recognizer, controls },
-  { speechDecibels = -28, noiseDecibels = -57 } = {},
-) {
+export function createSpeechHarness({
+  behavior,
+  speechDecibels = -28,
+  noiseDecibels = -57,
+} = {}) {
+  const { recognizer, controls } = createFakeRecognizer({
+    network: { isAvailable: true },
+  });
+  Object.assign(controls.behavior, behavior);
   const engine = createSpeechEngine(recognizer);
-  const events = Object.fromEntries(EVENT_NAMES.map(name => [name, []]));
-  EVENT_NAMES.forEach(name =>
+  const events = Object.fromEntries(SPEECH_EVENT_NAMES.map(name => [name, []]));
+  SPEECH_EVENT_NAMES.forEach(name =>
     engine.addListener(name, payload => events[name].push(payload)),
   );
   let frameIndex = 0;
@@ -116,11 +117,12 @@ export function createSpeechHarness(
   };
 }
 
-/** Returns a started harness. `options` go to both the harness and `startRecognition`. */
-export async function startSpeechHarness(createFakeRecognizer, options) {
-  const fake = createFakeRecognizer({ network: { isAvailable: true } });
-  fake.controls.behavior.statusByLanguage = {};
-  const harness = createSpeechHarness(fake, options);
+/** Returns a started harness with every language on the device. `options` go to both the harness and `startRecognition`. */
+export async function startSpeechHarness(options) {
+  const harness = createSpeechHarness({
+    ...options,
+    behavior: { statusByLanguage: {} },
+  });
   await harness.startRecognition(options);
   return harness;
 }
