@@ -9,11 +9,11 @@ const {
 const { pressControl } = require('../../support/pressControl');
 const { simulateSpeech } = require('../../support/simulateSpeech');
 
-function slowVoice({ voiceEngine }) {
+function slowDownVoice({ voiceEngine }) {
   voiceEngine.behavior.charactersPerSecond = 1;
 }
 
-function fastVoice({ voiceEngine }) {
+function speedUpVoice({ voiceEngine }) {
   voiceEngine.behavior.charactersPerSecond = 60;
 }
 
@@ -28,7 +28,7 @@ function createScriptScene(language) {
         'Au distributeur à côté de l’entrée.',
       ]);
     },
-    fastVoice,
+    speedUpVoice,
   );
 }
 
@@ -49,7 +49,7 @@ const scenes = [
         'El agua baja de las montañas y mantiene frescas',
       );
     },
-    fastVoice,
+    speedUpVoice,
   ),
   createScene(
     'interpreter-paused-failed-phrase',
@@ -61,12 +61,28 @@ const scenes = [
       await simulateSpeech(page, TOUR_LINES[2]);
       await pressControl(page, t('session.pause'));
     },
-    fastVoice,
+    speedUpVoice,
   ),
   createScene(
     'interpreter-behind',
     (page, t) => startTour(page, t, [...TOUR_LINES, TOUR_LINES[1]]),
-    slowVoice,
+    slowDownVoice,
+  ),
+  createScene(
+    'interpreter-catching-up',
+    async (page, t) => {
+      await pressControl(
+        page,
+        new RegExp(`^${t('interpreter.voiceAndSpeed')}`),
+      );
+      await pressControl(page, new RegExp(`^${t('voice.catchUp')}`), 'switch');
+      await pressControl(page, t('common.close'));
+      await startTour(page, t, [...TOUR_LINES, ...TOUR_LINES]);
+      await page.getByText(t('voice.speedValue', { speed: 1.25 })).waitFor();
+    },
+    ({ voiceEngine }) => {
+      voiceEngine.behavior.charactersPerSecond = 4;
+    },
   ),
   createScene('interpreter-captions-only', async (page, t) => {
     await startTour(page, t, TOUR_LINES.slice(0, 2));

@@ -8,6 +8,13 @@ const scenes = [
   createScene('picker-statuses', (page, t) =>
     openPicker(page, t, 'languageBar.source'),
   ),
+  createScene(
+    'picker-checking',
+    (page, t) => openPicker(page, t, 'languageBar.source'),
+    ({ recognizer }) => {
+      recognizer.behavior.statusDelayMs = Infinity;
+    },
+  ),
   createScene('picker-downloading', chooseRussian, ({ translationEngine }) => {
     translationEngine.behavior.downloadDelayMs = Infinity;
   }),

@@ -42,6 +42,7 @@ function createPurchaseScene(name, script) {
     name: `minutes-${name}`,
     async run(page, t) {
       await openMinutes(page, t);
+      await page.evaluate('controls.billing.behavior.purchaseDelayMs = 0');
       await page.evaluate(script);
       await pressControl(
         page,

@@ -2,8 +2,12 @@ const { createScene } = require('../../support/createScene');
 const { startTour, TOUR_LINES } = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
 const { simulateSpeech } = require('../../support/simulateSpeech');
+const {
+  createLedgerValues,
+  relaunchWithData,
+} = require('../../support/storedData');
 
-function fastVoice({ voiceEngine }) {
+function speedUpVoice({ voiceEngine }) {
   voiceEngine.behavior.charactersPerSecond = 100;
 }
 
@@ -27,7 +31,7 @@ const scenes = [
       await pressControl(page, t('common.stop'));
       await page.getByRole('checkbox').nth(1).click();
     },
-    fastVoice,
+    speedUpVoice,
   ),
   createScene(
     'review-route-lost',
@@ -41,16 +45,25 @@ const scenes = [
         "controls.routeMonitor.setOutput({ type: 'speaker', name: 'Speaker' })",
       );
     },
-    fastVoice,
+    speedUpVoice,
   ),
-  createScene('review-search', reviewLongSession, fastVoice),
+  createScene('review-no-minutes', async (page, t) => {
+    const entries = [
+      { kind: 'starter', seconds: 1200 },
+      { kind: 'usage', mode: 'interpreter', seconds: -1199 },
+    ];
+    await relaunchWithData(page, { ledger: createLedgerValues(entries) });
+    await startTour(page, t, TOUR_LINES.slice(0, 1));
+    await page.getByText(t('stopReasons.noMinutes')).waitFor();
+  }),
+  createScene('review-search', reviewLongSession, speedUpVoice),
   createScene(
     'review-discard',
     async (page, t) => {
       await reviewLongSession(page, t);
       await pressControl(page, t('common.done'));
     },
-    fastVoice,
+    speedUpVoice,
   ),
 ];
 

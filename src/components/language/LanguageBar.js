@@ -9,8 +9,8 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { LanguageButton } from './LanguageButton';
 
-// The name lengths that fit beside avatars at 360 pt: both in the bar, and one in half of it.
-const MAX_PAIR_LENGTH_WITH_AVATARS = 16;
+// The name lengths that fit beside avatars at 360 pt, or alone at 320 pt: both in the bar, and one in half of it.
+const MAX_PAIR_LENGTH = 16;
 const MAX_HALF_WIDTH_NAME_LENGTH = 7;
 
 /** `onChange` receives the changed languages. `onSwap` replaces the plain exchange of the two. */
@@ -33,8 +33,11 @@ export function LanguageBar({
     code => t(`languages.${code}`).length,
   );
   const hasAvatars =
-    !isNarrow && sourceLength + targetLength <= MAX_PAIR_LENGTH_WITH_AVATARS;
+    !isNarrow && sourceLength + targetLength <= MAX_PAIR_LENGTH;
+  const isSmall = isNarrow && sourceLength + targetLength > MAX_PAIR_LENGTH;
+  const variant = isSmall ? 'secondaryStrong' : 'label';
   const isSwapCentered =
+    isSmall ||
     Math.max(sourceLength, targetLength) <= MAX_HALF_WIDTH_NAME_LENGTH;
 
   function swapLanguages() {
@@ -48,6 +51,7 @@ export function LanguageBar({
         labelKey="languageBar.source"
         tone="primary"
         hasAvatar={hasAvatars}
+        variant={variant}
         onPress={() => openPicker('sourceLang')}
         style={[styles.side, isSwapCentered && styles.equalWidth]}
       />
@@ -64,6 +68,7 @@ export function LanguageBar({
         labelKey="languageBar.target"
         tone="accent"
         hasAvatar={hasAvatars}
+        variant={variant}
         onPress={() => openPicker('targetLang')}
         style={[
           styles.side,

@@ -13,6 +13,7 @@ export function LanguageButton({
   labelKey,
   tone,
   hasAvatar = true,
+  variant = 'label',
   style,
   onPress,
 }) {
@@ -28,7 +29,7 @@ export function LanguageButton({
     >
       {hasAvatar && <LanguageAvatar language={language} tone={tone} />}
       <Text
-        variant="label"
+        variant={variant}
         {...SINGLE_LINE_PROPS}
         numberOfLines={name.includes(' ') ? 2 : 1}
         style={styles.name}
