@@ -12,6 +12,7 @@ export function createFakeRecognizer({ network }) {
   const emitter = createEmitter(['hypothesis', 'audioLevel', 'error']);
   const behavior = {
     statusByLanguage: { pl: 'onlineOnly', ru: 'download' },
+    statusDelayMs: 0,
     startDelayMs: 0,
     startErrorCode: null,
     stopDelayMs: 0,
@@ -83,6 +84,7 @@ export function createFakeRecognizer({ network }) {
 
   const recognizer = {
     async getRecognizerStatus(language) {
+      await waitForDelay(behavior.statusDelayMs);
       return getStatus(language);
     },
     async downloadRecognizer(language) {

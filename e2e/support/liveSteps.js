@@ -44,6 +44,11 @@ async function startTour(page, t, lines) {
   await startAndSpeak(page, t, lines);
 }
 
+/** An `onBeforeLaunch` that lets the voice keep up with simulated speech. */
+function speedUpVoice({ voiceEngine }) {
+  voiceEngine.behavior.charactersPerSecond = 60;
+}
+
 /** Shows `text` as words that are still being spoken. */
 function showCaption(page, text) {
   return page.evaluate(caption => {
@@ -58,6 +63,7 @@ module.exports = {
   openPicker,
   pressLanguage,
   showCaption,
+  speedUpVoice,
   startAndSpeak,
   startTour,
   TOUR_LINES,

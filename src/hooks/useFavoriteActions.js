@@ -23,7 +23,7 @@ export function useFavoriteActions() {
     }
   }
 
-  async function deleteWithUndo(favorite) {
+  async function deleteFavoriteWithUndo(favorite) {
     const isDeleted = await reportResult(deleteFavorite(favorite.id));
     if (isDeleted) {
       const onPress = () => reportResult(restoreFavorite(favorite));
@@ -37,6 +37,6 @@ export function useFavoriteActions() {
 
   return {
     saveFavorites: phrases => reportResult(saveFavorites(phrases)),
-    deleteFavorite: deleteWithUndo,
+    deleteFavorite: deleteFavoriteWithUndo,
   };
 }

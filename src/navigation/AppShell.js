@@ -2,7 +2,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { useAppStore } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
-import { darkPalette } from '../theme/palettes';
+import { DARK_PALETTE } from '../theme/palettes';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows the launch screen's background until the stored data has loaded, then the screens. */
@@ -14,7 +14,7 @@ export function AppShell() {
   return (
     <View style={[styles.shell, { backgroundColor: palette.background }]}>
       <StatusBar
-        barStyle={palette === darkPalette ? 'light-content' : 'dark-content'}
+        barStyle={palette === DARK_PALETTE ? 'light-content' : 'dark-content'}
       />
       {/* The error screen has no Stop button, so the microphone must not stay open. */}
       <ErrorBoundary onError={stopSession}>

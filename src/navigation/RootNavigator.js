@@ -13,7 +13,7 @@ import { MinutesScreen } from '../screens/Minutes/MinutesScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SetupEditorScreen } from '../screens/SetupEditor/SetupEditorScreen';
 import { selectIsReviewing } from '../stores/sessionSelectors';
-import { darkPalette } from '../theme/palettes';
+import { DARK_PALETTE } from '../theme/palettes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -33,7 +33,7 @@ function createNavigationTheme(palette) {
   const { primary, background, surface, text, border, danger } = palette;
   return {
     ...DefaultTheme,
-    dark: palette === darkPalette,
+    dark: palette === DARK_PALETTE,
     colors: {
       primary,
       background,

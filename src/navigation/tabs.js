@@ -4,6 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Platform } from 'react-native';
+import { MODES } from '../constants/modes';
 
 // iOS has no trait for `tab`, and VoiceOver would read it as plain text.
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -13,6 +14,11 @@ export const TAB_NAME_BY_MODE = {
   conversation: 'Conversation',
   translate: 'Translate',
 };
+
+/** Returns the mode that the tab `tabName` shows, or undefined for Saved and Settings. */
+export function getModeOfTab(tabName) {
+  return MODES.find(mode => TAB_NAME_BY_MODE[mode] === tabName);
+}
 
 export const ICON_BY_MODE = {
   interpreter: Headphones,

@@ -1,4 +1,5 @@
 const ACTIVE_STATES = ['starting', 'listening', 'speaking', 'paused'];
+const REPORTED_FAILURE_COUNT = 3;
 
 /** Returns the mode of the running session, or null. */
 export function selectActiveMode(session) {
@@ -16,4 +17,16 @@ export function selectMicrophoneStatus(session) {
     return 'starting';
   }
   return session.isMicrophoneOpen ? 'listening' : 'paused';
+}
+
+/** Returns whether the last several phrases all failed to translate. */
+export function selectIsTranslationFailing({ phrases }) {
+  // One more is read, because the newest phrase may still be translating.
+  const statuses = phrases
+    .slice(-REPORTED_FAILURE_COUNT - 1)
+    .map(phrase => phrase.status);
+  const failures = statuses
+    .slice(statuses.lastIndexOf('translated') + 1)
+    .filter(status => status === 'failed');
+  return failures.length >= REPORTED_FAILURE_COUNT;
 }

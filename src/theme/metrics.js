@@ -10,3 +10,6 @@ export const MOTION_DURATION_MS = 180;
 /** Below these window sizes, divided by the font scale, layouts use their compact form. */
 export const NARROW_WIDTH = 360;
 export const SHORT_HEIGHT = 700;
+
+/** The `windowSize` of a long list: how many viewports of rows stay mounted. */
+export const LIST_VIEWPORT_COUNT = 5;

@@ -1,4 +1,4 @@
-export const lightPalette = {
+export const LIGHT_PALETTE = {
   primary: '#1467D8',
   onPrimary: '#FFFFFF',
   primaryTint: '#EAF2FE',
@@ -24,7 +24,7 @@ export const lightPalette = {
   shadow: 'rgba(15, 23, 42, 0.05)',
 };
 
-export const darkPalette = {
+export const DARK_PALETTE = {
   primary: '#00E592',
   onPrimary: '#04241A',
   primaryTint: '#11352F',

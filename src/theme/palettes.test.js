@@ -1,4 +1,4 @@
-import { darkPalette, lightPalette } from './palettes';
+import { DARK_PALETTE, LIGHT_PALETTE } from './palettes';
 import { TONES } from './tones';
 
 const WCAG_AA_TEXT_RATIO = 4.5;
@@ -44,8 +44,8 @@ const TEXT_PAIRS = [
 ];
 
 describe.each([
-  ['light', lightPalette],
-  ['dark', darkPalette],
+  ['light', LIGHT_PALETTE],
+  ['dark', DARK_PALETTE],
 ])('the %s palette', (_, palette) => {
   it.each(TEXT_PAIRS)(
     'has AA contrast for %s text on %s',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { version } from '../../package.json';
-import { darkPalette } from '../../src/theme/palettes';
+import { DARK_PALETTE } from '../../src/theme/palettes';
 import { chooseLanguage } from '../liveSteps';
 import {
   openTab,
@@ -55,7 +55,7 @@ describe('interface', () => {
     await chooseOption('Appearance', 'Dark');
 
     expect(screen.getByText('Appearance')).toHaveStyle({
-      color: darkPalette.text,
+      color: DARK_PALETTE.text,
     });
     expect(controls.device.appearance).toBe('dark');
   });

@@ -3,6 +3,7 @@ const {
   chooseLanguage,
   showCaption,
   startAndSpeak,
+  speedUpVoice,
   startTour,
   TOUR_LINES,
 } = require('../../support/liveSteps');
@@ -11,10 +12,6 @@ const { simulateSpeech } = require('../../support/simulateSpeech');
 
 function slowDownVoice({ voiceEngine }) {
   voiceEngine.behavior.charactersPerSecond = 1;
-}
-
-function speedUpVoice({ voiceEngine }) {
-  voiceEngine.behavior.charactersPerSecond = 60;
 }
 
 function createScriptScene(language) {

@@ -1,15 +1,15 @@
 const { createScene } = require('../../support/createScene');
-const { startTour, TOUR_LINES } = require('../../support/liveSteps');
+const {
+  speedUpVoice,
+  startTour,
+  TOUR_LINES,
+} = require('../../support/liveSteps');
 const { pressControl } = require('../../support/pressControl');
 const { simulateSpeech } = require('../../support/simulateSpeech');
 const {
   createLedgerValues,
   relaunchWithData,
 } = require('../../support/storedData');
-
-function speedUpVoice({ voiceEngine }) {
-  voiceEngine.behavior.charactersPerSecond = 100;
-}
 
 async function reviewLongSession(page, t) {
   await startTour(page, t, [

@@ -2,7 +2,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { getTextStyle } from '../../theme/getTextStyle';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { darkPalette } from '../../theme/palettes';
+import { DARK_PALETTE } from '../../theme/palettes';
 
 /** A borderless text input in the app's type and colors. Its parent draws the frame. */
 export function TextField({
@@ -20,7 +20,7 @@ export function TextField({
       aria-label={label}
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.primary}
-      keyboardAppearance={palette === darkPalette ? 'dark' : 'light'}
+      keyboardAppearance={palette === DARK_PALETTE ? 'dark' : 'light'}
       underlineColorAndroid="transparent"
       style={[
         styles.input,

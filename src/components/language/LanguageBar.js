@@ -40,7 +40,7 @@ export function LanguageBar({
     isSmall ||
     Math.max(sourceLength, targetLength) <= MAX_HALF_WIDTH_NAME_LENGTH;
 
-  function swapLanguages() {
+  function exchangeLanguages() {
     onChange({ sourceLang: targetLang, targetLang: sourceLang });
   }
 
@@ -61,7 +61,7 @@ export function LanguageBar({
         tone="primarySolid"
         label={t('languageBar.swap')}
         isDisabled={!onSwap && sourceLang === DETECT_LANGUAGE}
-        onPress={onSwap ?? swapLanguages}
+        onPress={onSwap ?? exchangeLanguages}
       />
       <LanguageButton
         language={targetLang}

@@ -1,6 +1,7 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import { useTranslation } from 'react-i18next';
-import { useAppStore, usePlatform } from '../../context/AppContext';
+import { usePlatform } from '../../context/AppContext';
+import { usePreference } from '../../hooks/usePreference';
 import { Dialog } from '../common/Dialog';
 
 /** Asks for consent to online recognition of `language`, and stores it before `onAllow`. */
@@ -12,13 +13,10 @@ export function OnlineConsentDialog({
 }) {
   const { t } = useTranslation();
   const { device } = usePlatform();
-  const updatePreferences = useAppStore(
-    'preferences',
-    state => state.updatePreferences,
-  );
+  const [, setIsOnlineAllowed] = usePreference('allowOnlineRecognition');
 
   function allowOnlineRecognition() {
-    updatePreferences({ allowOnlineRecognition: true });
+    setIsOnlineAllowed(true);
     onClose();
     onAllow?.();
   }

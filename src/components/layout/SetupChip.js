@@ -3,10 +3,9 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MODES } from '../../constants/modes';
 import { useAppStore } from '../../context/AppContext';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
-import { TAB_NAME_BY_MODE } from '../../navigation/tabs';
+import { getModeOfTab } from '../../navigation/tabs';
 import { Chip } from '../common/Chip';
 import { SetupSheet } from './SetupSheet';
 
@@ -21,11 +20,9 @@ export function SetupChip() {
   const setup = useAppStore('setups', state =>
     state.setups.find(({ id }) => id === activeSetupId),
   );
-  const { name: tabName } = useRoute();
+  const tabMode = getModeOfTab(useRoute().name);
   // A setup holds the settings of its own mode only.
-  const isOtherMode = MODES.some(
-    mode => TAB_NAME_BY_MODE[mode] === tabName && mode !== setup?.mode,
-  );
+  const isOtherMode = tabMode && tabMode !== setup?.mode;
   const name = isOtherMode ? undefined : setup?.name;
 
   return (

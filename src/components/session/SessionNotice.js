@@ -3,20 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../context/AppContext';
+import { selectIsTranslationFailing } from '../../stores/sessionSelectors';
 import { Banner } from '../common/Banner';
-
-const REPORTED_FAILURE_COUNT = 3;
-
-function selectIsTranslationFailing({ phrases }) {
-  // One more is read, because the newest phrase may still be translating.
-  const statuses = phrases
-    .slice(-REPORTED_FAILURE_COUNT - 1)
-    .map(phrase => phrase.status);
-  const failures = statuses
-    .slice(statuses.lastIndexOf('translated') + 1)
-    .filter(status => status === 'failed');
-  return failures.length >= REPORTED_FAILURE_COUNT;
-}
 
 /** Shows a problem of the running session that does not stop it. */
 export function SessionNotice() {

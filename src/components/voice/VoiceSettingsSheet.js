@@ -5,7 +5,7 @@ import { getVoiceSettings } from '../../services/playback/getVoiceSettings';
 import { ListGroup } from '../common/ListGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { Sheet } from '../common/Sheet';
-import { SwitchRow } from '../common/SwitchRow';
+import { CatchUpRow } from './CatchUpRow';
 import { SpeedSlider } from './SpeedSlider';
 import { VoiceOptions } from './VoiceOptions';
 
@@ -27,12 +27,7 @@ export function VoiceSettingsSheet({ mode, title, onClose, children }) {
           onChange={value => updateSettings({ speed: value })}
         />
         {mode === 'interpreter' && (
-          <SwitchRow
-            title={t('voice.catchUp')}
-            description={t('voice.catchUpDescription')}
-            isOn={settings.catchUp}
-            onChange={catchUp => updateSettings({ catchUp })}
-          />
+          <CatchUpRow isOn={settings.catchUp} onChange={updateSettings} />
         )}
       </ListGroup>
       <SectionTitle>{t('voice.title')}</SectionTitle>

@@ -12,6 +12,7 @@ import { SwitchTrack } from '../../components/common/SwitchTrack';
 import { Text } from '../../components/common/Text';
 import { useAppStore } from '../../context/AppContext';
 import { useModeSettings } from '../../hooks/useModeSettings';
+import { usePreference } from '../../hooks/usePreference';
 import { selectMicrophoneStatus } from '../../stores/sessionSelectors';
 import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -44,14 +45,7 @@ export function ConversationBar({ isRunning }) {
   const { t } = useTranslation();
   const [{ sourceLang, targetLang, autoTurn }, updateSettings] =
     useModeSettings('conversation');
-  const isRotated = useAppStore(
-    'preferences',
-    state => state.isFarPanelRotated,
-  );
-  const updatePreferences = useAppStore(
-    'preferences',
-    state => state.updatePreferences,
-  );
+  const [isRotated, setIsRotated] = usePreference('isFarPanelRotated');
 
   return (
     <View style={styles.bar}>
@@ -92,7 +86,7 @@ export function ConversationBar({ isRunning }) {
         iconSize={18}
         tone="surface"
         label={t('conversation.rotatePanel')}
-        onPress={() => updatePreferences({ isFarPanelRotated: !isRotated })}
+        onPress={() => setIsRotated(!isRotated)}
       />
     </View>
   );

@@ -8,6 +8,7 @@ import { SessionNotice } from '../../components/session/SessionNotice';
 import { MissingVoiceBanner } from '../../components/voice/MissingVoiceBanner';
 import { useAppStore } from '../../context/AppContext';
 import { useModeSettings } from '../../hooks/useModeSettings';
+import { usePreference } from '../../hooks/usePreference';
 import { selectActiveMode } from '../../stores/sessionSelectors';
 import { ConversationBar } from './ConversationBar';
 import { LivePanel } from './LivePanel';
@@ -18,10 +19,7 @@ export function ConversationScreen() {
   const { t } = useTranslation();
   const [{ sourceLang, targetLang }] = useModeSettings('conversation');
   const isRunning = useAppStore('session', selectActiveMode) === 'conversation';
-  const isRotated = useAppStore(
-    'preferences',
-    state => state.isFarPanelRotated,
-  );
+  const [isRotated] = usePreference('isFarPanelRotated');
   const Panel = isRunning ? LivePanel : ReadyPanel;
 
   return (

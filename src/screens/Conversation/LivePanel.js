@@ -1,38 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
-import { IconButton } from '../../components/common/IconButton';
 import { PressableArea } from '../../components/common/PressableArea';
 import { Text } from '../../components/common/Text';
 import { LanguageAvatar } from '../../components/language/LanguageAvatar';
 import { LevelBars } from '../../components/session/LevelBars';
+import { ReplayButton } from '../../components/session/ReplayButton';
 import { LANGUAGES } from '../../constants/languages';
 import { useAppStore, useStores } from '../../context/AppContext';
-import { usePhrasePlayback } from '../../hooks/usePhrasePlayback';
 import { PANEL_PROMPTS } from '../../i18n/panelPrompts';
 import { getPanelState } from '../../services/session/getPanelState';
 import { spacing } from '../../theme/metrics';
 import { PanelFrame } from './PanelFrame';
 import { PanelText } from './PanelText';
-
-function ReplayButton({ phrase }) {
-  const { t } = useTranslation();
-  const { isPlaying, playText } = usePhrasePlayback(phrase);
-  return (
-    <IconButton
-      icon={isPlaying ? Volume2 : RotateCcw}
-      iconSize={18}
-      tone={isPlaying ? 'plainStrong' : 'plain'}
-      label={t('phrase.replay')}
-      onPress={playText}
-    />
-  );
-}
 
 /** A panel of a running conversation. Its prompts are in `language`, for the person facing it. */
 export function LivePanel({ side, language, tone, isRotated, children }) {
@@ -47,7 +30,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
     useShallow(session => getPanelState(session, language, autoTurn)),
   );
   const prompt = PANEL_PROMPTS[language][panel.promptName];
-  const takeTurn = () => selectTurn(language);
+  const selectOwnTurn = () => selectTurn(language);
   const isCaptionShown = panel.textType === 'caption';
   const isOwnSide = side === 'sourceLang';
 
@@ -59,7 +42,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
         aria-label={t('conversation.turnLabel', {
           language: t(`languages.${language}`),
         })}
-        onPress={takeTurn}
+        onPress={selectOwnTurn}
         style={styles.speaker}
       >
         <LanguageAvatar
@@ -93,7 +76,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
         />
       )}
       {!isCaptionShown && panel.phrase?.status === 'translated' && (
-        <ReplayButton phrase={panel.phrase} />
+        <ReplayButton playingTone="plainStrong" phrase={panel.phrase} />
       )}
     </>
   );
@@ -111,7 +94,7 @@ export function LivePanel({ side, language, tone, isRotated, children }) {
         textType={panel.textType}
         promptColor={panel.isListening ? tone : 'textSecondary'}
         language={language}
-        onPress={takeTurn}
+        onPress={selectOwnTurn}
       >
         {isOwnSide &&
           panel.textType === 'source' &&

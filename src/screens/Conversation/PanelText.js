@@ -40,7 +40,7 @@ export function PanelText({
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [textType]);
 
-  function followCaption() {
+  function scrollToCaptionEnd() {
     if (textType === 'caption') {
       scrollRef.current.scrollToEnd({ animated: false });
     }
@@ -51,7 +51,7 @@ export function PanelText({
       ref={scrollRef}
       nestedScrollEnabled
       alwaysBounceVertical={false}
-      onContentSizeChange={followCaption}
+      onContentSizeChange={scrollToCaptionEnd}
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { LanguageButton } from '../../components/language/LanguageButton';
-import { StartFacts } from '../../components/session/StartFacts';
+import { StartStatus } from '../../components/session/StartStatus';
 import { LANGUAGES } from '../../constants/languages';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useLanguagePicker } from '../../hooks/useLanguagePicker';
@@ -51,7 +51,7 @@ export function ReadyPanel({ side, language, tone, isRotated, children }) {
           <Text variant={isShort ? 'secondaryStrong' : 'phrase'} isCentered>
             {t('conversation.readyMessage')}
           </Text>
-          {!isShort && <StartFacts mode="conversation" />}
+          {!isShort && <StartStatus mode="conversation" />}
         </View>
       ) : (
         <View

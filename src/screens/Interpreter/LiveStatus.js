@@ -52,7 +52,7 @@ export function LiveStatus() {
         <Text variant="label" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {formatLanguagePair(t, { sourceLang, targetLang })}
         </Text>
-        <View style={styles.facts}>
+        <View style={styles.statusLabels}>
           <RecognitionLabel />
           <IconLabel
             icon={Mic}
@@ -75,7 +75,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   summary: { flex: 1, gap: 5, paddingTop: 2 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  statusLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
   delay: { maxWidth: '48%', alignItems: 'flex-end', gap: spacing.xs },
   delayNote: { textAlign: 'right' },
 });

@@ -1,19 +1,15 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { IconButton } from '../../components/common/IconButton';
 import { PhraseTexts } from '../../components/session/PhraseTexts';
+import { ReplayButton } from '../../components/session/ReplayButton';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { usePhrasePlayback } from '../../hooks/usePhrasePlayback';
 import { spacing } from '../../theme/metrics';
 
 function PhraseCardContent({ phrase }) {
-  const { t } = useTranslation();
   const { isShort } = useCompactLayout();
-  const { isPlaying, playText } = usePhrasePlayback(phrase);
+  const { isPlaying } = usePhrasePlayback(phrase);
 
   return (
     <Card isTinted={isPlaying} style={styles.card}>
@@ -24,14 +20,7 @@ function PhraseCardContent({ phrase }) {
         />
       </View>
       {phrase.status === 'translated' && (
-        <IconButton
-          icon={isPlaying ? Volume2 : RotateCcw}
-          iconSize={18}
-          tone={isPlaying ? 'plainPrimary' : 'plain'}
-          label={t('phrase.replay')}
-          onPress={playText}
-          style={styles.replay}
-        />
+        <ReplayButton phrase={phrase} playingTone="plainPrimary" />
       )}
     </Card>
   );
@@ -47,5 +36,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  replay: { marginRight: -spacing.sm },
 });

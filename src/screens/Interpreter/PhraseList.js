@@ -7,7 +7,7 @@ import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAppStore } from '../../context/AppContext';
-import { spacing } from '../../theme/metrics';
+import { LIST_VIEWPORT_COUNT, spacing } from '../../theme/metrics';
 import { PhraseCard } from './PhraseCard';
 
 // Within this distance of the newest phrase the list follows it; beyond, it holds still.
@@ -40,7 +40,7 @@ export function PhraseList() {
         inverted
         data={newestFirst}
         renderItem={renderPhrase}
-        windowSize={5}
+        windowSize={LIST_VIEWPORT_COUNT}
         maintainVisibleContentPosition={isFollowing ? undefined : SCROLL_ANCHOR}
         removeClippedSubviews={false}
         onScroll={({ nativeEvent }) =>

@@ -5,7 +5,7 @@ import { Text } from '../../components/common/Text';
 import { LanguageBar } from '../../components/language/LanguageBar';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EndedSessionBanner } from '../../components/session/EndedSessionBanner';
-import { StartFacts } from '../../components/session/StartFacts';
+import { StartStatus } from '../../components/session/StartStatus';
 import { MissingVoiceBanner } from '../../components/voice/MissingVoiceBanner';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useModeSettings } from '../../hooks/useModeSettings';
@@ -15,7 +15,7 @@ import { AudioRows } from './AudioRows';
 function Instructions() {
   const { t } = useTranslation();
   const { isShort } = useCompactLayout();
-  const facts = <StartFacts mode="interpreter" />;
+  const statusLabels = <StartStatus mode="interpreter" />;
 
   if (isShort) {
     return (
@@ -23,7 +23,7 @@ function Instructions() {
         <Text variant="secondary" color="textSecondary" isCentered>
           {t('interpreter.readyMessage')}
         </Text>
-        {facts}
+        {statusLabels}
       </>
     );
   }
@@ -33,7 +33,7 @@ function Instructions() {
       title={t('interpreter.readyTitle')}
       message={t('interpreter.readyMessage')}
     >
-      {facts}
+      {statusLabels}
     </EmptyState>
   );
 }

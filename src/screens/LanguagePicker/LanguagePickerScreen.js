@@ -12,7 +12,7 @@ import { ModalScreen } from '../../components/layout/ModalScreen';
 import { DETECT_LANGUAGE } from '../../constants/languages';
 import { useAppStore, useStores } from '../../context/AppContext';
 import { spacing } from '../../theme/metrics';
-import { findLanguages } from './findLanguages';
+import { findLanguages } from '../../i18n/findLanguages';
 import { LanguageRow } from './LanguageRow';
 
 export function LanguagePickerScreen({ navigation }) {
@@ -27,7 +27,7 @@ export function LanguagePickerScreen({ navigation }) {
 
   const otherLanguage =
     request[side === 'sourceLang' ? 'targetLang' : 'sourceLang'];
-  const wording = mode === 'conversation' ? `conversation.${side}` : side;
+  const titleKey = mode === 'conversation' ? `conversation.${side}` : side;
   const includesDetect = mode === 'translate' && side === 'sourceLang';
   const languages = findLanguages({
     t,
@@ -41,13 +41,13 @@ export function LanguagePickerScreen({ navigation }) {
     request.onSelect(language);
   }
 
-  function selectAndClose(language) {
+  function selectLanguageAndClose(language) {
     selectLanguage(language);
     navigation.goBack();
   }
 
   // The picker stays open meanwhile, because it hosts the system's prompt and any failure.
-  async function selectAndDownload(language, models) {
+  async function selectLanguageAndDownload(language, models) {
     selectLanguage(language);
     const isDownloaded = await stores.languages
       .getState()
@@ -60,16 +60,16 @@ export function LanguagePickerScreen({ navigation }) {
   function handlePress({ language, status, models }) {
     const { allowOnlineRecognition } = stores.preferences.getState();
     if (status === 'download') {
-      selectAndDownload(language, models);
+      selectLanguageAndDownload(language, models);
     } else if (status === 'onlineOnly' && !allowOnlineRecognition) {
       setConsentLanguage(language);
     } else {
-      selectAndClose(language);
+      selectLanguageAndClose(language);
     }
   }
 
   return (
-    <ModalScreen title={t(`picker.titles.${wording}`)}>
+    <ModalScreen title={t(`picker.titles.${titleKey}`)}>
       <View style={styles.header}>
         <SearchField
           label={t('picker.search')}
@@ -115,7 +115,7 @@ export function LanguagePickerScreen({ navigation }) {
       {consentLanguage && (
         <OnlineConsentDialog
           language={consentLanguage}
-          onAllow={() => selectAndClose(consentLanguage)}
+          onAllow={() => selectLanguageAndClose(consentLanguage)}
           onClose={() => setConsentLanguage(null)}
         />
       )}

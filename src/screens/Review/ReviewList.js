@@ -8,31 +8,12 @@ import { SearchField } from '../../components/common/SearchField';
 import { TranslationAttribution } from '../../components/language/TranslationAttribution';
 import { StopReasonBanner } from '../../components/session/StopReasonBanner';
 import { useAppStore } from '../../context/AppContext';
-import { spacing } from '../../theme/metrics';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { searchPhrases } from '../../services/session/searchPhrases';
+import { LIST_VIEWPORT_COUNT, spacing } from '../../theme/metrics';
 import { ReviewRow } from './ReviewRow';
 import { SessionSummary } from './SessionSummary';
 
 const MIN_SEARCHABLE_PHRASE_COUNT = 8;
-const WINDOW_VIEWPORT_COUNT = 5;
-
-const searchTextsByPhrase = new WeakMap();
-
-/** Cached, and computed at the first search, so that opening Review normalizes nothing. */
-function getSearchText(phrase) {
-  if (!searchTextsByPhrase.has(phrase)) {
-    const text = `${phrase.translatedText} ${phrase.sourceText}`;
-    searchTextsByPhrase.set(phrase, normalizeSearchText(text));
-  }
-  return searchTextsByPhrase.get(phrase);
-}
-
-function searchPhrases(phrases, query) {
-  const searchText = normalizeSearchText(query);
-  return searchText === ''
-    ? phrases
-    : phrases.filter(phrase => getSearchText(phrase).includes(searchText));
-}
 
 export function ReviewList({ mode }) {
   const { t } = useTranslation();
@@ -56,7 +37,7 @@ export function ReviewList({ mode }) {
       )}
       <FlatList
         data={matchingPhrases}
-        windowSize={WINDOW_VIEWPORT_COUNT}
+        windowSize={LIST_VIEWPORT_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -8,9 +8,9 @@ import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatMinutesAndSeconds } from '../../utils/formatMinutesAndSeconds';
 
-function Figure({ value, label }) {
+function Statistic({ value, label }) {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={styles.statistic}>
       <Text
         variant="title"
         hasTabularDigits
@@ -40,17 +40,17 @@ export function SessionSummary({ phrases }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.figures}>
-        <Figure
+      <View style={styles.statistics}>
+        <Statistic
           value={t('review.count', { count })}
           label={t('review.phrases', { count })}
         />
-        <Figure
+        <Statistic
           value={formatMinutesAndSeconds(billedSeconds)}
           label={t('review.used')}
         />
         {medianDelayMs !== null && (
-          <Figure
+          <Statistic
             value={t('review.seconds', { seconds: medianDelayMs / 1000 })}
             label={t('review.typicalDelay')}
           />
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  figures: { flexDirection: 'row' },
-  figure: { flex: 1, alignItems: 'center' },
+  statistics: { flexDirection: 'row' },
+  statistic: { flex: 1, alignItems: 'center' },
 });

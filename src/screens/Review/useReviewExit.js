@@ -13,9 +13,9 @@ export function useReviewExit(unsavedCount) {
   const isReviewing = useAppStore('session', selectIsReviewing);
   const mode = useAppStore('session', state => state.mode);
   // The navigation action that waits for the user's confirmation.
-  const [heldAction, setHeldAction] = useState(null);
+  const [pendingAction, setPendingAction] = useState(null);
 
-  function leaveAndDiscard(action) {
+  function closeReview(action) {
     navigation.dispatch(action);
     session.getState().discardSession();
   }
@@ -26,9 +26,9 @@ export function useReviewExit(unsavedCount) {
       return;
     }
     if (unsavedCount > MAX_UNCONFIRMED_DISCARD_COUNT) {
-      setHeldAction(data.action);
+      setPendingAction(data.action);
     } else {
-      leaveAndDiscard(data.action);
+      closeReview(data.action);
     }
   });
 
@@ -44,8 +44,8 @@ export function useReviewExit(unsavedCount) {
   }, [isReviewing, mode, navigation]);
 
   return {
-    isConfirmingDiscard: heldAction !== null,
-    cancelDiscard: () => setHeldAction(null),
-    confirmDiscard: () => leaveAndDiscard(heldAction),
+    isConfirmingDiscard: pendingAction !== null,
+    cancelDiscard: () => setPendingAction(null),
+    confirmDiscard: () => closeReview(pendingAction),
   };
 }

@@ -8,12 +8,11 @@ import { TranslationAttribution } from '../../components/language/TranslationAtt
 import { useAppStore } from '../../context/AppContext';
 import { useToday } from '../../hooks/useToday';
 import { searchFavorites } from '../../services/favorites/searchFavorites';
-import { spacing } from '../../theme/metrics';
+import { LIST_VIEWPORT_COUNT, spacing } from '../../theme/metrics';
 import { FavoriteRow } from './FavoriteRow';
 
 // Every row has gesture handlers, so fewer are mounted than FlatList's defaults of 10 and 21.
 const INITIAL_ROW_COUNT = 7;
-const WINDOW_VIEWPORT_COUNT = 5;
 
 function FavoriteListContent({ query, sortOrder }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ function FavoriteListContent({ query, sortOrder }) {
       data={matches}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_VIEWPORT_COUNT}
+      windowSize={LIST_VIEWPORT_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -35,7 +35,7 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
     MAX_UNCOLLAPSED_TEXT_LENGTH;
   const lineCount = isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined;
 
-  async function deleteWithUndo() {
+  async function handleDelete() {
     if (isPlaying) {
       togglePlayback();
     }
@@ -48,7 +48,7 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
       onSwipeStart={() => {
         isSwipeRef.current = true;
       }}
-      onDelete={deleteWithUndo}
+      onDelete={handleDelete}
     >
       <Card isTinted={isPlaying} style={styles.card}>
         {/* Not one accessible element, so that a screen reader reads each text in its language. */}
@@ -91,7 +91,7 @@ function FavoriteRowContent({ favorite, today, openRowRef }) {
             accessibilityActions={[
               { name: 'delete', label: t('common.delete') },
             ]}
-            onAccessibilityAction={deleteWithUndo}
+            onAccessibilityAction={handleDelete}
             onPress={togglePlayback}
           />
         </PressableArea>

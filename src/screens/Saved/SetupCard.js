@@ -46,7 +46,7 @@ export function SetupCard({ setup, isActive, onApply, onEdit, onDelete }) {
         </View>
       </PressableArea>
       <View style={[styles.footer, isActive && styles.activeFooter]}>
-        <View style={styles.facts}>
+        <View style={styles.statusLabels}>
           {isActive && (
             <Badge
               icon={Check}
@@ -96,7 +96,7 @@ const createStyles = palette =>
       borderTopColor: palette.border,
     },
     activeFooter: { borderTopColor: palette.primaryBorder },
-    facts: {
+    statusLabels: {
       flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -9,8 +9,8 @@ import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { VoiceOptions } from '../../components/voice/VoiceOptions';
 import { useModeSettings } from '../../hooks/useModeSettings';
-import { findLanguages } from '../LanguagePicker/findLanguages';
-import { usePreference } from './usePreference';
+import { findLanguages } from '../../i18n/findLanguages';
+import { usePreference } from '../../hooks/usePreference';
 
 /** Chooses the default voice among those of one language. `voice` is the current one, or null. */
 export function DefaultVoiceSheet({ voice, speed, onClose }) {

@@ -9,7 +9,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { LANGUAGES, UI_LANGUAGE_CODES } from '../../constants/languages';
-import { usePreference } from './usePreference';
+import { usePreference } from '../../hooks/usePreference';
 
 /** Shows the preference `name`, and opens a sheet of its `options`. */
 function PreferenceRow({ name, icon, options }) {

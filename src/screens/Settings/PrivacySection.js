@@ -12,7 +12,7 @@ import { Sheet } from '../../components/common/Sheet';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { usePlatform } from '../../context/AppContext';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
-import { usePreference } from './usePreference';
+import { usePreference } from '../../hooks/usePreference';
 
 const ICON_BY_TOPIC = {
   account: ShieldCheck,

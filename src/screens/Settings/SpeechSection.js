@@ -8,7 +8,7 @@ import { Text } from '../../components/common/Text';
 import { SpeedSlider } from '../../components/voice/SpeedSlider';
 import { DefaultVoiceSheet } from './DefaultVoiceSheet';
 import { useDefaultVoice } from './useDefaultVoice';
-import { usePreference } from './usePreference';
+import { usePreference } from '../../hooks/usePreference';
 
 export function SpeechSection() {
   const { t } = useTranslation();

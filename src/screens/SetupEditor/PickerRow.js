@@ -61,7 +61,7 @@ function DialogPickerRow({ rowProps, options, selectedValue, onChange }) {
         prompt={title}
         selectedValue={selectedValue}
         onValueChange={onChange}
-        style={styles.cover}
+        style={styles.transparentOverlay}
       >
         {renderItems(options)}
       </Picker>
@@ -85,7 +85,7 @@ export function PickerRow({ options, selectedValue, onChange, ...rowProps }) {
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is 0.
-  cover: {
+  transparentOverlay: {
     position: 'absolute',
     width: '100%',
     height: '100%',

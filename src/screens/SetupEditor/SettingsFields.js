@@ -3,6 +3,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/common/ListGroup';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { CatchUpRow } from '../../components/voice/CatchUpRow';
 import { SpeedSlider } from '../../components/voice/SpeedSlider';
 import {
   EARPHONE_OUTPUT_TYPES,
@@ -91,12 +92,7 @@ export function SettingsFields({ draft, onChange }) {
           onChange={value => onChange({ speed: value })}
         />
         {'catchUp' in draft && (
-          <SwitchRow
-            title={t('voice.catchUp')}
-            description={t('voice.catchUpDescription')}
-            isOn={draft.catchUp}
-            onChange={catchUp => onChange({ catchUp })}
-          />
+          <CatchUpRow isOn={draft.catchUp} onChange={onChange} />
         )}
         {'autoTurn' in draft && (
           <SwitchRow

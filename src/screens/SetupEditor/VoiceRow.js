@@ -20,7 +20,7 @@ export function VoiceRow({ language, voiceId, speed, onChange }) {
         iconTone={isVoiceMissing ? 'warning' : 'primary'}
         title={t('voice.title')}
         value={voice?.name ?? t('voice.automatic')}
-        description={isVoiceMissing ? t('setupEditor.voiceGone') : null}
+        description={isVoiceMissing ? t('setupEditor.voiceMissing') : null}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { MODES } from '../../constants/modes';
 import { useAppStore, useStores } from '../../context/AppContext';
-import { TAB_NAME_BY_MODE } from '../../navigation/tabs';
+import { getModeOfTab } from '../../navigation/tabs';
 import { getModeSettings } from '../../services/preferences/modeSettings';
 import { resolveSetupDraft } from '../../services/setups/resolveSetupDraft';
 
@@ -14,7 +14,7 @@ import { resolveSetupDraft } from '../../services/setups/resolveSetupDraft';
 function getCurrentMode(navigation) {
   const [homeRoute] = navigation.getState().routes;
   const tabName = getFocusedRouteNameFromRoute(homeRoute);
-  return MODES.find(mode => TAB_NAME_BY_MODE[mode] === tabName) ?? MODES[0];
+  return getModeOfTab(tabName) ?? MODES[0];
 }
 
 /** Holds the editor's draft: the setup with `setupId`, or a new one with the current settings. */

@@ -33,7 +33,7 @@ export function TranslateView() {
     onChange: updateSettings,
   });
 
-  function swapLanguages() {
+  function exchangeLanguages() {
     const fallbackLanguages = [
       conversation.targetLang,
       conversation.sourceLang,
@@ -54,7 +54,7 @@ export function TranslateView() {
           sourceLang={settings.sourceLang}
           targetLang={targetLang}
           onChange={updateSettings}
-          onSwap={swapLanguages}
+          onSwap={exchangeLanguages}
         />
       )}
       <InputCard

@@ -1,4 +1,4 @@
-import { useAppStore } from '../../context/AppContext';
+import { useAppStore } from '../context/AppContext';
 
 /** Returns the preference `name`, and a function that changes it. */
 export function usePreference(name) {

@@ -12,7 +12,7 @@ import { IconLabel } from '../common/IconLabel';
 const SHOWN_BALANCE_SECONDS = 30 * 60;
 
 /** Says before Start whether the pair works offline, and the minutes left when they are few. */
-export function StartFacts({ mode }) {
+export function StartStatus({ mode }) {
   const { t } = useTranslation();
   const [settings] = useModeSettings(mode);
   const { status } = usePairStatus({ ...settings, mode });
@@ -20,7 +20,7 @@ export function StartFacts({ mode }) {
   const minuteCount = Math.floor(balanceSeconds / 60);
 
   return (
-    <View style={styles.facts}>
+    <View style={styles.statusLabels}>
       {status === 'ready' && (
         <IconLabel
           icon={ShieldCheck}
@@ -46,7 +46,7 @@ export function StartFacts({ mode }) {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  statusLabels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

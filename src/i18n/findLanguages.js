@@ -2,8 +2,8 @@ import {
   DETECT_LANGUAGE,
   LANGUAGE_CODES,
   LANGUAGES,
-} from '../../constants/languages';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
+} from '../constants/languages';
+import { normalizeSearchText } from '../utils/normalizeSearchText';
 
 /** Returns the codes whose translated or native name contains `query`, sorted by translated name. */
 export function findLanguages({ t, uiLanguage, query, includesDetect }) {
