@@ -23,6 +23,8 @@ const SILENCE_MARGIN_DECIBELS = 2;
 const MIN_SILENT_SHARE = 0.8;
 /** A frame this far below its neighbor holds at most a fifth as much speech. */
 const PARTIAL_FRAME_DECIBELS = 7;
+/** A word as short as one frame rises further above the threshold than this. */
+const NOISE_SPIKE_DECIBELS = 6;
 const MAX_BRIDGED_GAP_MS = 250;
 
 function isAboveDigitalSilence(level) {
@@ -87,16 +89,32 @@ export function createAudioTimeline() {
     );
   }
 
-  /** Returns whether the levels tell pauses from speech. */
-  function hasContrast() {
-    // Digital silence is a pause only once the microphone has started.
-    const startedLevels = levels.slice(levels.findIndex(isAboveDigitalSilence));
+  /** Returns whether `frameIndex` is a lone frame just above the threshold, which is noise. */
+  function isNoiseSpike(frameIndex) {
+    return (
+      !isVoiced(frameIndex - 1) &&
+      !isVoiced(frameIndex + 1) &&
+      getLevel(frameIndex) < threshold + NOISE_SPIKE_DECIBELS
+    );
+  }
+
+  function containsPauses(windowLevels) {
     const countLevels = maxLevel =>
-      startedLevels.filter(level => level <= maxLevel).length;
+      windowLevels.filter(level => level <= maxLevel).length;
     const silentCount = countLevels(threshold - SILENCE_MARGIN_DECIBELS);
     return (
       silentCount * FRAME_MS >= MAX_BRIDGED_GAP_MS &&
       silentCount >= countLevels(threshold) * MIN_SILENT_SHARE
+    );
+  }
+
+  /** Returns whether the levels tell pauses from speech, both lately and over the history. */
+  function hasContrast() {
+    // Digital silence is a pause only once the microphone has started.
+    const startedLevels = levels.slice(levels.findIndex(isAboveDigitalSilence));
+    return (
+      containsPauses(startedLevels) &&
+      containsPauses(startedLevels.slice(-CALIBRATION_FRAME_COUNT))
     );
   }
 
@@ -129,7 +147,7 @@ export function createAudioTimeline() {
     let voicedMs = 0;
     let gapMs = isVoiced(startIndex - 1) ? 0 : Infinity;
     for (let index = startIndex; index < endIndex; index += 1) {
-      if (isVoiced(index) && !isPartlyVoiced(index)) {
+      if (isVoiced(index) && !isPartlyVoiced(index) && !isNoiseSpike(index)) {
         voicedMs += FRAME_MS + (gapMs < MAX_BRIDGED_GAP_MS ? gapMs : 0);
         gapMs = 0;
       } else {

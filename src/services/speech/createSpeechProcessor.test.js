@@ -75,13 +75,19 @@ describe('voicedSeconds', () => {
     expect(harness.getVoicedSeconds()).toBe(4);
   });
 
-  it('is capped by the text when a minute of noise precedes one word', async () => {
-    const harness = await startSpeechHarness();
-    harness.sendSilence(1000);
-    harness.sendSound(60000);
-    harness.sendFinal('Hello.');
-    expect(harness.getVoicedSeconds()).toBe(2);
-  });
+  it.each([
+    [10000, 2],
+    [60000, 0],
+  ])(
+    'is capped by the text when %i ms of noise precedes one word',
+    async (noiseMs, expectedSeconds) => {
+      const harness = await startSpeechHarness();
+      harness.sendSilence(1000);
+      harness.sendSound(noiseMs);
+      harness.sendFinal('Hello.');
+      expect(harness.getVoicedSeconds()).toBe(expectedSeconds);
+    },
+  );
 
   it.each([0, 10])(
     'bills no pause when speech is 3 dB above the noise, after %i muted frames',
@@ -104,6 +110,32 @@ describe('voicedSeconds', () => {
     for (let count = 1; count <= 5; count += 1) {
       sendFrames(harness, [-44, -37, -35, -41, -36, -39, -43, -35]);
       sendFrames(harness, [-20, -24, -22, -20]);
+      harness.sendPartial('express '.repeat(count));
+    }
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it('bills no pause in which noise crosses the threshold for one frame', async () => {
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
+    for (let count = 1; count <= 5; count += 1) {
+      sendFrames(harness, [-44, -43, -33, -44, -43, -33, -43, -44]);
+      sendFrames(harness, [-20, -24, -22, -20]);
+      harness.sendPartial('express '.repeat(count));
+    }
+    await harness.engine.stopRecognition();
+    expect(harness.getVoicedSeconds()).toBe(2);
+  });
+
+  it('bills no pause after a quiet room has become as loud as the speaker', async () => {
+    const harness = await startSpeechHarness({ segmentation: 'turn' });
+    sendFrames(harness, new Array(300).fill(-60));
+    for (let count = 0; count < 55; count += 1) {
+      sendFrames(harness, [-33, -28, -31, -26]);
+    }
+    for (let count = 1; count <= 5; count += 1) {
+      sendFrames(harness, [-33, -28, -31, -26, -33, -28, -31, -26]);
+      sendFrames(harness, [-24, -27, -25, -24]);
       harness.sendPartial('express '.repeat(count));
     }
     await harness.engine.stopRecognition();
